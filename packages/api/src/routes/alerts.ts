@@ -1,0 +1,3 @@
+import type { Route } from '../primitives';
+
+export const alertRoutes = {} satisfies Record<string, Route>;

@@ -1,0 +1,3 @@
+import type { Route } from '../primitives';
+
+export const memoRoutes = {} satisfies Record<string, Route>;

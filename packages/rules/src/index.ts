@@ -1,0 +1,4 @@
+export * from './dDay';
+export * from './kst';
+export * from './memoLength';
+export * from './searchText';
