@@ -1,0 +1,3 @@
+import type { FeatureJobs } from '../jobs/queue';
+
+export const alertJobs: FeatureJobs = async () => [];

@@ -1,0 +1,3 @@
+import type { OpsCommands } from '../operations/opsCommands';
+
+export const configCommands: OpsCommands = () => {};

@@ -1,0 +1,3 @@
+import type { FeatureJobs } from '../jobs/queue';
+
+export const ocrJobs: FeatureJobs = async () => [];

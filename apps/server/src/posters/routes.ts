@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+import type { Context } from '../context';
+
+export const imageRouter = (_context: Context): Router => Router();

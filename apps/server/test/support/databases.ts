@@ -1,0 +1,22 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+
+import pg from 'pg';
+
+/** The dev database. Scratch databases are made beside it, on the same server. */
+export const localDatabaseUrl =
+  process.env.DATABASE_URL ?? `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/kkachi_dev`;
+
+export const siblingDatabaseUrl = (name: string) => Object.assign(new URL(localDatabaseUrl), { pathname: name }).href;
+
+export const queryAsAdmin = async (statement: string, values?: unknown[]) => {
+  const client = new pg.Client(siblingDatabaseUrl('postgres'));
+  await client.connect();
+  return client.query(statement, values).finally(() => client.end());
+};
+
+export const createScratchDatabase = async () => {
+  const name = `kkachi_test_${randomBytes(6).toString('hex')}`;
+  await queryAsAdmin(`create database ${name}`);
+  return { name, url: siblingDatabaseUrl(name), drop: () => queryAsAdmin(`drop database ${name} with (force)`) };
+};
