@@ -8,6 +8,7 @@ export type PostContent = {
   postedOn: KstDay | null;
   /** Plain text, with student numbers masked. */
   body: string;
+  /** Absolute `http:` and `https:` addresses, or `data:` for an image pasted into the post. */
   posterUrls: string[];
   attachments: { name: string; url: string }[];
 };
@@ -27,8 +28,11 @@ export type ListedPost = {
 
 /** A pure reader of one board. It throws `UnreadablePage` on anything that is not that board's markup. */
 export type Engine = {
-  /** Pages start at 1. Null when the board cannot be paged that far. */
-  listUrl: (page: number) => string | null;
+  /**
+   * Pages start at 1. Null when the board cannot be paged that far. A menu page names its board only in its markup, so
+   * later pages need the one before.
+   */
+  listUrl: (page: number, previous?: SourcePage) => string | null;
   /** Each post once, in the page's order. Empty only for a board, or a page past its end, that truly is. */
   readList: (page: SourcePage) => ListedPost[];
   /** Null when there is nothing to fetch beyond the list. */
