@@ -55,7 +55,7 @@ CREATE TABLE "announcements" (
 	"topics_corrected" boolean DEFAULT false NOT NULL,
 	"repost_key" text,
 	"search_text" text NOT NULL,
-	"search_grams" text[] NOT NULL,
+	"search_grams" integer[] NOT NULL,
 	CONSTRAINT "announcements_source" UNIQUE("board_id","source_id")
 );
 --> statement-breakpoint
@@ -136,10 +136,13 @@ ALTER TABLE "read_marks" ADD CONSTRAINT "read_marks_announcement_id_announcement
 ALTER TABLE "saved_items" ADD CONSTRAINT "saved_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_items" ADD CONSTRAINT "saved_items_announcement_id_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."announcements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "announcements_by_board" ON "announcements" USING btree ("board_id","posted_at","tie_key","id");--> statement-breakpoint
-CREATE INDEX "announcements_by_arrival" ON "announcements" USING btree ("board_id","id");--> statement-breakpoint
+CREATE INDEX "announcements_by_board" ON "announcements" USING btree ("board_id","posted_at","tie_key","id") WHERE not "announcements"."hidden";--> statement-breakpoint
+CREATE INDEX "announcements_by_time" ON "announcements" USING btree ("posted_at","tie_key","id");--> statement-breakpoint
+CREATE INDEX "announcements_by_arrival" ON "announcements" USING btree ("board_id","id","posted_at","tie_key","repost_key") WHERE (not "announcements"."hidden" and (not "announcements"."backfilled" or "announcements"."first_seen_at" - "announcements"."posted_at" < interval '1 day'));--> statement-breakpoint
 CREATE INDEX "announcements_by_revision" ON "announcements" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "announcements_by_board_revision" ON "announcements" USING btree ("board_id","revision");--> statement-breakpoint
 CREATE INDEX "announcements_by_deadline" ON "announcements" USING btree ("deadline_at");--> statement-breakpoint
-CREATE INDEX "announcements_by_repost" ON "announcements" USING btree ("repost_key");--> statement-breakpoint
+CREATE INDEX "announcements_by_repost" ON "announcements" USING btree ("repost_key","posted_at","board_id","id");--> statement-breakpoint
+CREATE INDEX "announcements_search" ON "announcements" USING gin ("search_grams","topics",(array["board_id"]),(array[(1 * 4000000 + (date_part('day', "posted_at" - '0001-01-01Z'::timestamptz))::int / 1), (3 * 4000000 + (date_part('day', "posted_at" - '0001-01-01Z'::timestamptz))::int / 3), (9 * 4000000 + (date_part('day', "posted_at" - '0001-01-01Z'::timestamptz))::int / 9), (27 * 4000000 + (date_part('day', "posted_at" - '0001-01-01Z'::timestamptz))::int / 27), (81 * 4000000 + (date_part('day', "posted_at" - '0001-01-01Z'::timestamptz))::int / 81), (243 * 4000000 + (date_part('day', "posted_at" - '0001-01-01Z'::timestamptz))::int / 243)])) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "subscriptions_board_id_user_id_index" ON "subscriptions" USING btree ("board_id","user_id");--> statement-breakpoint
 CREATE INDEX "saved_items_announcement_id_user_id_index" ON "saved_items" USING btree ("announcement_id","user_id");

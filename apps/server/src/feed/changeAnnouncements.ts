@@ -2,7 +2,7 @@ import { gt, max, sql } from 'drizzle-orm';
 import { chunk, groupBy, partition } from 'es-toolkit';
 
 import type { Queryable } from '../db/database';
-import { announcements } from '../db/schema/announcements';
+import { announcements, isNews } from '../db/schema/announcements';
 import { type Envelope, publishHints } from '../events/publish';
 import { ANNOUNCEMENTS_CHANGED, requestRun } from '../jobs/queue';
 
@@ -26,14 +26,14 @@ export const changeAnnouncements = <Result>(
     const result = await write(tx);
 
     const touched = await tx
-      .select({ id, boardId, topics })
+      .select({ id, boardId, topics, news: isNews(announcements) })
       .from(announcements)
       .where(gt(revision, before?.revision ?? 0));
     if (touched.length === 0) return result;
 
     const envelopes = Object.entries(groupBy(touched, (row) => row.boardId)).flatMap(([board, rows]) =>
       chunk(rows, POSTS_PER_HINT).map((batch): Envelope => {
-        const [arrived, changed] = partition(batch, (row) => row.id > (before?.id ?? 0));
+        const [arrived, changed] = partition(batch, (row) => row.news && row.id > (before?.id ?? 0));
         return {
           hint: {
             type: 'posts',

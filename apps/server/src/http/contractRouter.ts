@@ -7,12 +7,14 @@ import { alertHandlers } from '../alerts/routes';
 import { boardHandlers } from '../boards/routes';
 import { configHandlers } from '../config/routes';
 import type { Context } from '../context';
+import type { EventStreams } from '../events/eventStreams';
 import { announcementHandlers } from '../feed/routes';
 import { memoHandlers } from '../memos/routes';
 import { readHandlers } from '../reads/routes';
 import { savedHandlers } from '../saved/routes';
+import { encodeReply } from './encodeReply';
 
-export const contractRouter = (context: Context): Router => {
+export const contractRouter = (context: Context, streams: EventStreams): Router => {
   const authenticate = createAuthenticator(context);
   const handlers = {
     ...configHandlers(context),
@@ -23,7 +25,7 @@ export const contractRouter = (context: Context): Router => {
     ...savedHandlers(context),
     ...memoHandlers(context),
     ...alertHandlers(context),
-  } as Partial<Record<RouteKey, (request: object) => Promise<unknown>>>;
+  } as Partial<Record<RouteKey, (request: object) => Promise<object | void>>>;
 
   const router = Router();
   for (const key of routeKeys) {
@@ -33,9 +35,12 @@ export const contractRouter = (context: Context): Router => {
     router[method.toLowerCase() as Lowercase<typeof method>](path, async (request, response) => {
       const session = contract[key].public ? undefined : await authenticate(request.headers.authorization);
       const reply = await handle({ ...parseRequest(key, request), ...session });
-      if (contract[key].reply) response.json(reply);
+      if (contract[key].reply && reply) response.type('json').send(encodeReply(reply));
       else response.status(204).end();
     });
   }
+  router.get('/events', async (request, response) =>
+    streams.open(await authenticate(request.headers.authorization), response),
+  );
   return router;
 };

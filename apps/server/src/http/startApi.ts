@@ -3,27 +3,26 @@ import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
 
 import { ApiError } from '@kkachi/api';
-import express, { type ErrorRequestHandler } from 'express';
+import express from 'express';
 
 import type { Context } from '../context';
+import { createEventStreams } from '../events/eventStreams';
 import { imageRouter } from '../posters/routes';
+import { answerError } from './answerError';
 import { contractRouter } from './contractRouter';
 
 export const startApi = async (context: Context): Promise<{ port: number; stop: () => Promise<void> }> => {
-  const answerError: ErrorRequestHandler = (error, _request, response, _next) => {
-    if (!(error instanceof ApiError)) context.logger.error({ err: error }, 'a request failed');
-    const { status, code, message } =
-      error instanceof ApiError ? error : new ApiError(500, 'internal', 'Something went wrong on the server');
-    response.status(status).json({ error: { code, message } });
-  };
-
+  const streams = createEventStreams(context);
   const server = express()
-    .use([...context.middleware, express.json(), imageRouter(context), contractRouter(context)])
+    .use([...context.middleware, express.json(), imageRouter(context), contractRouter(context, streams)])
     .use(() => {
       throw new ApiError(404, 'not_found', 'There is no such route');
     })
-    .use(answerError)
+    .use(answerError(context.logger))
     .listen(context.settings.PORT, context.settings.HOST);
   await once(server, 'listening');
-  return { port: (server.address() as AddressInfo).port, stop: promisify(server.close.bind(server)) };
+  return {
+    port: (server.address() as AddressInfo).port,
+    stop: async () => void (await Promise.all([streams.close(), promisify(server.close.bind(server))()])),
+  };
 };

@@ -1,6 +1,7 @@
 import { foldForSearch } from '@kkachi/rules';
 
 import type { AnnouncementRow } from '../db/schema/announcements';
+import { gramsOfText } from './grams';
 
 export type SearchColumns = Pick<AnnouncementRow, 'searchText' | 'searchGrams'>;
 
@@ -11,6 +12,5 @@ export const searchColumns = ({
 }: Pick<AnnouncementRow, 'title' | 'body' | 'posters'>): SearchColumns => {
   // No term holds a space, so none matches across two parts.
   const searchText = [title, body, ...posters.map((poster) => poster.text ?? '')].map(foldForSearch).join(' ');
-  const letters = Array.from(searchText);
-  return { searchText, searchGrams: [...new Set(letters.slice(1).map((letter, index) => letters[index] + letter))] };
+  return { searchText, searchGrams: gramsOfText(searchText) };
 };

@@ -1,6 +1,6 @@
 import { type Attachment, DEADLINE_SOURCES, type Topic } from '@kkachi/api';
-import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, jsonb, pgEnum, pgSequence, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { bigint, boolean, index, integer, jsonb, pgEnum, pgSequence, pgTable, text, unique } from 'drizzle-orm/pg-core';
 
 import { instant } from '../columns';
 import { boards } from './boards';
@@ -9,6 +9,23 @@ import type { StoredPoster } from './images';
 export const deadlineSourceEnum = pgEnum('deadline_source', DEADLINE_SOURCES);
 export const revisionSequence = pgSequence('announcement_revisions');
 const nextRevision = sql`nextval('announcement_revisions')`;
+
+/** The search index files each announcement under one period of each of these lengths, in days. */
+export const PERIOD_LENGTHS = [1, 3, 9, 27, 81, 243] as const;
+
+/** Numbers the period that holds `time`. Periods of one length count up by one, and no two lengths share a number. */
+export const periodNumber = (time: SQLWrapper, days: SQLWrapper): SQL =>
+  sql`(${days} * 4000000 + (date_part('day', ${time} - '0001-01-01Z'::timestamptz))::int / ${days})`;
+
+export const periodsOf = (time: SQLWrapper): SQL =>
+  sql`(array[${sql.join(
+    PERIOD_LENGTHS.map((days) => periodNumber(time, sql.raw(String(days)))),
+    sql`, `,
+  )}])`;
+
+/** Whether a row can be unread. A first collection's older posts cannot; a post that was merely found late can. */
+export const isNews = (row: Record<'hidden' | 'backfilled' | 'firstSeenAt' | 'postedAt', SQLWrapper>): SQL<boolean> =>
+  sql`(not ${row.hidden} and (not ${row.backfilled} or ${row.firstSeenAt} - ${row.postedAt} < interval '1 day'))`;
 
 /** Holds only what students see or search, since every update is news to their phones. Write it in `changeAnnouncements`. */
 export const announcements = pgTable(
@@ -56,16 +73,27 @@ export const announcements = pgTable(
     /** Announcements on different boards that share this are copies of one notice. */
     repostKey: text(),
     searchText: text().notNull(),
-    searchGrams: text().array().notNull(),
+    searchGrams: integer().array().notNull(),
   },
-  (table) => [
-    unique('announcements_source').on(table.boardId, table.sourceId),
-    index('announcements_by_board').on(table.boardId, table.postedAt, table.tieKey, table.id),
-    index('announcements_by_arrival').on(table.boardId, table.id),
-    index('announcements_by_revision').on(table.revision),
-    index('announcements_by_deadline').on(table.deadlineAt),
-    index('announcements_by_repost').on(table.repostKey),
-  ],
+  (table) => {
+    const shown = sql`not ${table.hidden}`;
+    return [
+      unique('announcements_source').on(table.boardId, table.sourceId),
+      index('announcements_by_board').on(table.boardId, table.postedAt, table.tieKey, table.id).where(shown),
+      index('announcements_by_time').on(table.postedAt, table.tieKey, table.id),
+      index('announcements_by_arrival')
+        .on(table.boardId, table.id, table.postedAt, table.tieKey, table.repostKey)
+        .where(isNews(table)),
+      index('announcements_by_revision').on(table.revision),
+      index('announcements_by_board_revision').on(table.boardId, table.revision),
+      index('announcements_by_deadline').on(table.deadlineAt),
+      index('announcements_by_repost').on(table.repostKey, table.postedAt, table.boardId, table.id),
+      // A list of pending entries would be read from end to end by every search.
+      index('announcements_search')
+        .using('gin', table.searchGrams, table.topics, sql`(array[${table.boardId}])`, periodsOf(table.postedAt))
+        .with({ fastupdate: 'off' }),
+    ];
+  },
 );
 
 export type AnnouncementRow = typeof announcements.$inferSelect;

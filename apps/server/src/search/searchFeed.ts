@@ -1,0 +1,85 @@
+import type { Topic } from '@kkachi/api';
+import { and, type SQL, sql } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
+
+import type { Context } from '../context';
+import { announcements, PERIOD_LENGTHS, periodNumber, periodsOf } from '../db/schema/announcements';
+import { subscriptions } from '../db/schema/boards';
+import { argument, studentId } from '../db/statement';
+import type { ApiAnnouncement } from '../feed/announcementContent';
+import { prepareAnnouncementList } from '../feed/announcementList';
+import {
+  boardsInScope,
+  cursorTime,
+  feedKey,
+  type FeedRequest,
+  newestFirst,
+  onePage,
+  pastCursor,
+  spansEveryBoard,
+} from '../feed/feedOrder';
+import { readPosition } from '../feed/position';
+import { isUnread } from '../reads/isUnread';
+import { gramsOfTerm } from './grams';
+import { matchesTerms } from './matchesTerms';
+
+type Filter = { terms: string[]; topics: Topic[]; unread: boolean };
+type Search = (request: FeedRequest, filter: Filter) => Promise<ApiAnnouncement[]>;
+
+/** Which conditions a statement has. */
+type Shape = Record<'terms' | 'topics' | 'boards' | 'recent' | 'unread', boolean>;
+
+const newestTime = sql`(select max(${announcements.postedAt}) from ${announcements} where ${announcements.postedAt} <= ${cursorTime})`;
+
+// Two periods, because the newest may have only just begun.
+const latestPeriods = sql`(select array[latest, latest - 1] from (select ${periodNumber(newestTime, argument('days', 'int'))} latest offset 0) period)`;
+
+// Each `offset 0` keeps the planner to this order: ask the index, sort, and read texts only until the page is full.
+const selectIds = (shape: Shape): SQL => {
+  const indexed = and(
+    sql`${announcements.searchGrams} @> ${argument('grams', 'int[]')}`.if(shape.terms),
+    sql`${announcements.topics} && ${argument('topics', 'text[]')}`.if(shape.topics),
+    sql`array[${announcements.boardId}] && array(${boardsInScope})`.if(shape.boards),
+    sql`${periodsOf(announcements.postedAt)} && ${latestPeriods}`.if(shape.recent),
+  );
+  const confirmed = and(
+    matchesTerms(announcements.searchText, argument('terms', 'text[]')).if(shape.terms),
+    sql`exists (select from ${subscriptions} where ${subscriptions.userId} = ${studentId}
+      and ${subscriptions.boardId} = ${announcements.boardId} and ${isUnread})`.if(shape.unread),
+  );
+  return sql`
+    select id from (
+      select * from (select ${feedKey} from ${announcements} where ${indexed} and ${announcements.hidden} is not true offset 0) ${announcements}
+      where ${pastCursor} ${newestFirst} offset 0) candidate
+    ${sql`where exists (select from ${announcements} where ${announcements.id} = candidate.id and ${confirmed} offset 0)`.if(confirmed)}
+    ${newestFirst} ${onePage}`;
+};
+
+const nameOf = (shape: Shape): string => `search_${Object.values(shape).map(Number).join('')}`;
+
+/**
+ * The feed narrowed by terms or topics. The index finds matches in no order, and a common word has a great many, so it
+ * is asked about the last days first, and then as far back as the rate of hits suggests.
+ */
+export const createSearch = (context: Context): Search => {
+  const listOf = memoize((shape: Shape) => prepareAnnouncementList(context, nameOf(shape), selectIds(shape)), {
+    getCacheKey: nameOf,
+  });
+
+  return async (request, { terms, topics, unread }) => {
+    const shape = { terms: terms.length > 0, topics: topics.length > 0, boards: !spansEveryBoard(request), unread };
+    const grams = terms.flatMap(gramsOfTerm);
+    const found: ApiAnnouncement[] = [];
+
+    let days: number | undefined = PERIOD_LENGTHS[0];
+    for (;;) {
+      const last = found.at(-1);
+      const rest = { ...request, ...(last && readPosition(last.sortKey)), count: request.count - found.length };
+      found.push(...(await listOf({ ...shape, recent: days !== undefined })({ ...rest, terms, grams, topics, days })));
+      if (days === undefined || found.length === request.count) return found;
+
+      const daysNeeded: number = (days * (request.count - found.length)) / Math.max(found.length, 0.5);
+      days = PERIOD_LENGTHS.find((length) => length > days! && length >= daysNeeded);
+    }
+  };
+};
