@@ -1,0 +1,2 @@
+/** Requested by whoever stores a poster that has not been read. */
+export const READ_POSTERS = 'readPosters';
