@@ -84,6 +84,48 @@ CREATE TABLE "subscriptions" (
 	CONSTRAINT "subscriptions_pair" UNIQUE("user_id","board_id")
 );
 --> statement-breakpoint
+CREATE TABLE "board_checks" (
+	"board_id" text PRIMARY KEY NOT NULL,
+	"entry" jsonb NOT NULL,
+	"host" text NOT NULL,
+	"phase" real NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"horizon" date NOT NULL,
+	"marker" jsonb,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"error" text
+);
+--> statement-breakpoint
+CREATE TABLE "post_reads" (
+	"announcement_id" bigint PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"routine" boolean DEFAULT false NOT NULL,
+	"tried_at" timestamp (3) with time zone,
+	"row_fingerprint" text,
+	"listed_content" jsonb,
+	"content_fingerprint" text,
+	"validators" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"removal_strikes" integer DEFAULT 0 NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"error" text
+);
+--> statement-breakpoint
+CREATE TABLE "reread_rounds" (
+	"started_at" timestamp (3) with time zone PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "robots_files" (
+	"origin" text PRIMARY KEY NOT NULL,
+	"rules" text NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sites" (
+	"name" text PRIMARY KEY NOT NULL,
+	"next_slot_at" timestamp (3) with time zone NOT NULL,
+	"paused_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "app_config" (
 	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"min_version_ios" text DEFAULT '0.0.0' NOT NULL,
@@ -129,6 +171,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_board_id_boards_id_fk" FOREIGN KEY ("board_id") REFERENCES "public"."boards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_board_id_boards_id_fk" FOREIGN KEY ("board_id") REFERENCES "public"."boards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_checks" ADD CONSTRAINT "board_checks_board_id_boards_id_fk" FOREIGN KEY ("board_id") REFERENCES "public"."boards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_reads" ADD CONSTRAINT "post_reads_announcement_id_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."announcements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memos" ADD CONSTRAINT "memos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memos" ADD CONSTRAINT "memos_announcement_id_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."announcements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_marks" ADD CONSTRAINT "read_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -145,4 +189,5 @@ CREATE INDEX "announcements_by_deadline" ON "announcements" USING btree ("deadli
 CREATE INDEX "announcements_by_repost" ON "announcements" USING btree ("repost_key","posted_at","board_id","id");--> statement-breakpoint
 CREATE INDEX "announcements_search" ON "announcements" USING gin ("search_grams","topics",(array["board_id"]),(array[(1 * 4000000 + (date_part('day', "posted_at" - '0001-01-01Z'::timestamptz))::int / 1), (3 * 4000000 + (date_part('day', "posted_at" - '0001-01-01Z'::timestamptz))::int / 3), (9 * 4000000 + (date_part('day', "posted_at" - '0001-01-01Z'::timestamptz))::int / 9), (27 * 4000000 + (date_part('day', "posted_at" - '0001-01-01Z'::timestamptz))::int / 27), (81 * 4000000 + (date_part('day', "posted_at" - '0001-01-01Z'::timestamptz))::int / 81), (243 * 4000000 + (date_part('day', "posted_at" - '0001-01-01Z'::timestamptz))::int / 243)])) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "subscriptions_board_id_user_id_index" ON "subscriptions" USING btree ("board_id","user_id");--> statement-breakpoint
+CREATE INDEX "post_reads_due" ON "post_reads" USING btree ("due_at") WHERE "post_reads"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "saved_items_announcement_id_user_id_index" ON "saved_items" USING btree ("announcement_id","user_id");

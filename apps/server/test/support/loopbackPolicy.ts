@@ -13,4 +13,5 @@ export const loopbackPolicy: FetchPolicy = {
       : callback(new Error(`${hostname} is not on this machine`), []),
   allowsAddress: (address) => ipaddr.process(address).range() === 'loopback',
   requestGapMs: 0,
+  tickMs: 250,
 };

@@ -1,0 +1,45 @@
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+
+import { MINUTE } from '../../src/collector/durations';
+import { announcements } from '../../src/db/schema/announcements';
+import { eventually, post, posts, setUp, startSite } from './support/harness';
+
+const filled = async ({ db }) =>
+  (await db.select({ pending: announcements.bodyPending }).from(announcements)).filter((row) => !row.pending).length;
+
+test('two workers share a first collection and fetch no page twice', async () => {
+  const t = await setUp(Object.fromEntries(range(1, 9).map((board) => [board, posts(1, 17, (index) => index)])));
+  await t.startWorker();
+  await t.startWorker();
+
+  await eventually(async () => expect(await filled(t)).toBe(136));
+  expect(t.site.count(/artclView/)).toBe(136);
+  expect(t.site.count(/artclList.*page=1/)).toBe(8);
+});
+
+test("a running worker finds a new post in its board's next slot", async () => {
+  const t = await setUp({ 1: [post(1, 1)] });
+  await t.startWorker();
+  await eventually(async () => expect(await filled(t)).toBe(1));
+  await t.check();
+
+  t.site.boards[1].unshift(post(2));
+  t.advance(4 * MINUTE);
+
+  await eventually(async () =>
+    expect(await t.row(2)).toMatchObject({ body: '2번 글의 본문입니다.', backfilled: false }),
+  );
+});
+
+test('a host that hangs, with more boards than a worker has seats, delays no other', async () => {
+  const t = await setUp({ 1: posts(1, 3) }, { pageTimeoutMs: 10 * MINUTE });
+  const hanging = await startSite();
+  hanging.misbehave(/artclList/, () => {});
+  await t.useCatalogue([hanging.entry(2, 'slow.campus.test')]);
+  await t.writeCatalogue([...range(2, 42).map((board) => hanging.entry(board, 'slow.campus.test')), t.site.entry(1)]);
+  await t.startWorker();
+
+  await eventually(async () => expect(await filled(t)).toBe(3));
+  await eventually(() => expect(hanging.count(/artclList/)).toBe(4));
+});
