@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { radius } from '../styles/metrics';
+import { themedStyles } from '../styles/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Tappable, type TappableProps } from './Tappable';
+
+type Props = TappableProps & { label?: string; icon?: LucideIcon; on: boolean };
+
+/** A checkbox unless given the role of a button. */
+export const Chip = ({ label, icon, on, role = 'checkbox', ...props }: Props): ReactNode => {
+  const styles = useStyles();
+  const ink = on ? 'onAccent' : 'text';
+  return (
+    <Tappable role={role} aria-checked={role === 'button' ? undefined : on} {...props} style={styles.target}>
+      <View style={[styles.chip, on && styles.on]}>
+        {label !== undefined && (
+          <AppText kind="label" weight={on ? 'semibold' : 'medium'} color={ink} style={styles.label}>
+            {label}
+          </AppText>
+        )}
+        {icon && <Icon of={icon} size={16} color={ink} />}
+      </View>
+    </Tappable>
+  );
+};
+
+const useStyles = themedStyles((colors) => ({
+  target: { maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    paddingHorizontal: 13,
+    paddingVertical: 4,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+  on: { borderColor: colors.accent, backgroundColor: colors.accent },
+  label: { flexShrink: 1 },
+}));

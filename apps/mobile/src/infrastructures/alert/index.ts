@@ -1,0 +1,3 @@
+import type { AlertPorts } from '../../repositories/alertPorts';
+
+export const createPhoneAlertPorts = (): AlertPorts => ({});

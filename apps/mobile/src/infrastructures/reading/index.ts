@@ -1,0 +1,3 @@
+import type { ReadingPorts } from '../../repositories/readingPorts';
+
+export const createPhoneReadingPorts = (): ReadingPorts => ({});

@@ -1,0 +1,3 @@
+import type { SignInPorts } from '../../repositories/signInPorts';
+
+export const createPhoneSignInPorts = (): SignInPorts => ({});

@@ -1,0 +1,66 @@
+import type { ApiClient, Hint } from '@kkachi/api';
+import { AppState } from 'react-native';
+
+import type { BaseServices } from '../baseServices';
+import { openEventStream } from './eventStream';
+
+// Asking after the stream has opened leaves no gap between the two, but a slow stream must not hold the feed up.
+const STREAM_PATIENCE_MS = 1_000;
+
+/** `opened` is a launch or a return to the foreground. */
+export type ResyncReason = 'opened' | 'reconnected';
+
+export type LiveUpdates = {
+  onHint: <Type extends Hint['type']>(type: Type, handler: (hint: Hint & { type: Type }) => void) => void;
+  /** Hints may have been missed: ask the server what changed. */
+  onResync: (handler: (reason: ResyncReason) => void) => void;
+  /** Listens while the app is in the foreground. Answers with a way to stop. A background task never starts it. */
+  start: () => () => void;
+};
+
+export const createLiveUpdates = ({ ports, connection }: BaseServices, api: ApiClient, token: string): LiveUpdates => {
+  const hintHandlers: ((hint: Hint) => void)[] = [];
+  const resyncHandlers: ((reason: ResyncReason) => void)[] = [];
+
+  const listen = (firstReason: ResyncReason): (() => void) => {
+    let reason = firstReason;
+    const resync = (): void => {
+      clearTimeout(patience);
+      resyncHandlers.forEach((handler) => handler(reason));
+      reason = 'reconnected';
+    };
+    const patience = setTimeout(resync, STREAM_PATIENCE_MS);
+    const closeStream = openEventStream({
+      url: `${ports.apiUrl}/events`,
+      token,
+      onOpen: resync,
+      onHint: (hint) => hintHandlers.forEach((handler) => handler(hint)),
+      // An ordinary request tells an outage from a revoked session, and the app answers each as usual.
+      onLost: () => void api('GET /me').catch(() => undefined),
+    });
+    return () => {
+      clearTimeout(patience);
+      closeStream();
+    };
+  };
+
+  return {
+    onHint: (type, handler) =>
+      void hintHandlers.push((hint) => hint.type === type && handler(hint as Parameters<typeof handler>[0])),
+    onResync: (handler) => void resyncHandlers.push(handler),
+    start: () => {
+      let stopListening = listen('opened');
+      const listenAnew = (reason: ResyncReason): void => {
+        stopListening();
+        if (AppState.currentState !== 'background') stopListening = listen(reason);
+      };
+      const appState = AppState.addEventListener('change', (state) => state !== 'inactive' && listenAnew('opened'));
+      const stopWatching = connection.store.subscribe(({ online }) => online && listenAnew('reconnected'));
+      return () => {
+        appState.remove();
+        stopWatching();
+        stopListening();
+      };
+    },
+  };
+};

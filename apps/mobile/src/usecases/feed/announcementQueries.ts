@@ -1,0 +1,38 @@
+import type { Announcement, AnnouncementId, AnnouncementPage } from '@kkachi/api';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+
+import type { Changes } from '../../entities/feedCopy';
+
+/** Starts the key of every paged list outside the feed, such as a search, so that edits and takedowns reach it. */
+export const PAGED_LIST = 'pagedList';
+export const ONE_ANNOUNCEMENT = 'announcement';
+
+type PagedList = InfiniteData<AnnouncementPage>;
+
+export const findInPagedLists = (queryClient: QueryClient, id: AnnouncementId): Announcement | undefined =>
+  queryClient
+    .getQueriesData<PagedList>({ queryKey: [PAGED_LIST] })
+    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
+    .find((item) => item.id === id);
+
+/** Edits and takedowns applied to a list, which gains nothing and keeps its order. */
+export const patchAnnouncements = (list: Announcement[], { items, hiddenIds }: Changes): Announcement[] =>
+  list
+    .filter(({ id }) => !hiddenIds.includes(id))
+    .map((held) => items.find((item) => item.id === held.id && item.revision > held.revision) ?? held);
+
+export const patchQueries = (queryClient: QueryClient, changes: Changes): void => {
+  queryClient.setQueriesData<PagedList>(
+    { queryKey: [PAGED_LIST] },
+    (list) =>
+      list && {
+        ...list,
+        pages: list.pages.map((page) => ({ ...page, items: patchAnnouncements(page.items, changes) })),
+      },
+  );
+  const touched = new Set<unknown>([...changes.items.map((item) => item.id), ...changes.hiddenIds]);
+  void queryClient.invalidateQueries({
+    queryKey: [ONE_ANNOUNCEMENT],
+    predicate: ({ queryKey: [, id] }) => !changes.complete || touched.has(id),
+  });
+};

@@ -1,0 +1,10 @@
+import { createStore, type StoreApi } from 'zustand';
+
+export type Toast = { message: string; action?: { label: string; onPress: () => void } };
+
+export type Toasts = { store: StoreApi<{ toast: Toast | null }>; show: (toast: Toast) => void; dismiss: () => void };
+
+export const createToasts = (): Toasts => {
+  const store = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+  return { store, show: (toast) => store.setState({ toast }), dismiss: () => store.setState({ toast: null }) };
+};

@@ -1,0 +1,5 @@
+import type { AlertPorts } from '@kkachi/mobile/repositories/alertPorts.ts';
+
+import type { StandIn } from '../standIn';
+
+export const alertStandIn: StandIn<AlertPorts> = () => ({ ports: {} });
