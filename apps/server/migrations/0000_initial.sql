@@ -151,6 +151,13 @@ CREATE TABLE "memos" (
 	CONSTRAINT "memos_pair" UNIQUE("user_id","announcement_id")
 );
 --> statement-breakpoint
+CREATE TABLE "poster_readings" (
+	"image_id" text PRIMARY KEY NOT NULL,
+	"unread" "bytea",
+	"text" text DEFAULT '' NOT NULL,
+	"confirmed_day" text
+);
+--> statement-breakpoint
 CREATE TABLE "read_marks" (
 	"user_id" uuid NOT NULL,
 	"announcement_id" bigint NOT NULL,
@@ -175,6 +182,7 @@ ALTER TABLE "board_checks" ADD CONSTRAINT "board_checks_board_id_boards_id_fk" F
 ALTER TABLE "post_reads" ADD CONSTRAINT "post_reads_announcement_id_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."announcements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memos" ADD CONSTRAINT "memos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memos" ADD CONSTRAINT "memos_announcement_id_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."announcements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "poster_readings" ADD CONSTRAINT "poster_readings_image_id_images_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."images"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_marks" ADD CONSTRAINT "read_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_marks" ADD CONSTRAINT "read_marks_announcement_id_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."announcements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_items" ADD CONSTRAINT "saved_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -23,4 +23,6 @@ export type StoredPoster = {
   height: number;
   /** What OCR read, or null until it has run. */
   text: string | null;
+  /** The deadline that separate readings agreed on, as `YYYY-MM-DD`. */
+  confirmedDay?: string | null;
 };
