@@ -15,8 +15,8 @@ export const queryAsAdmin = async (statement: string, values?: unknown[]) => {
   return client.query(statement, values).finally(() => client.end());
 };
 
-export const createScratchDatabase = async () => {
+export const createScratchDatabase = async (options = '') => {
   const name = `kkachi_test_${randomBytes(6).toString('hex')}`;
-  await queryAsAdmin(`create database ${name}`);
+  await queryAsAdmin(`create database ${name} ${options}`);
   return { name, url: siblingDatabaseUrl(name), drop: () => queryAsAdmin(`drop database ${name} with (force)`) };
 };

@@ -12,6 +12,21 @@ import { startServer } from '../../src/startServer';
 import { createScratchDatabase } from './databases';
 import { loopbackPolicy } from './loopbackPolicy';
 
+export const testEnvironment = {
+  ROLE: 'api',
+  PORT: '0',
+  PUBLIC_URL: 'https://kkachi.example',
+  CONTACT_EMAIL: 'help@kkachi.example',
+  LOG_LEVEL: 'error',
+};
+
+export const testPorts: ServerPorts = {
+  now: () => new Date(),
+  providerEndpoints: mapValues(liveProviderEndpoints, () => 'http://127.0.0.1:0'),
+  fetchPolicy: loopbackPolicy,
+  middleware: [],
+};
+
 export const clientFor = (url: string, token?: string) =>
   createApiClient(async ({ path, ...request }) => {
     const response = await fetch(url + path, request);
@@ -23,22 +38,8 @@ export const startTestServer = async (options: { environment?: Environment; port
   const database = await createScratchDatabase();
   let time = Date.parse('2027-03-10T12:00:00+09:00');
   const server = await startServer(
-    readSettings({
-      ROLE: 'api',
-      DATABASE_URL: database.url,
-      PORT: '0',
-      PUBLIC_URL: 'https://kkachi.example',
-      CONTACT_EMAIL: 'help@kkachi.example',
-      LOG_LEVEL: 'error',
-      ...options.environment,
-    }),
-    {
-      now: () => new Date(time),
-      providerEndpoints: mapValues(liveProviderEndpoints, () => 'http://127.0.0.1:0'),
-      fetchPolicy: loopbackPolicy,
-      middleware: [],
-      ...options.ports,
-    },
+    readSettings({ ...testEnvironment, DATABASE_URL: database.url, ...options.environment }),
+    { ...testPorts, now: () => new Date(time), ...options.ports },
   );
   const { context } = server;
   const url = `http://127.0.0.1:${server.port}`;
