@@ -1,3 +1,6 @@
+import type { ComponentType } from 'react';
+import type { RefreshControlProps } from 'react-native';
+
 import type { AlertPorts } from './alertPorts';
 import type { Device } from './device';
 import type { NetworkMonitor } from './networkMonitor';
@@ -14,4 +17,5 @@ export type AppPorts = SignInPorts &
     network: NetworkMonitor;
     storage: KeyValueStorage;
     vault: SecretVault;
+    RefreshControl: ComponentType<RefreshControlProps>;
   };

@@ -30,6 +30,7 @@ export type Feed = {
 export const createFeed = (scope: AccountScope, boards: Boards): Feed => {
   const store = createFeedStore(scope);
   const loader = createFeedLoader(scope, boards, store);
+  const filter = createStore(() => NO_FILTER);
   const changeHandlers: ((changes: Changes) => void)[] = [];
   let atTop = true;
   let closed = false;
@@ -43,6 +44,8 @@ export const createFeed = (scope: AccountScope, boards: Boards): Feed => {
     const reveal = revealWanted;
     revealWanted = false;
     hintsDuringSync = [];
+    // With rows to show, the last failure is old news while this try is under way.
+    if (store.getState().copy) store.setState({ error: null });
     try {
       const changes = await loader.catchUp({ mayReplace: reveal });
       if (closed) return;
@@ -68,7 +71,11 @@ export const createFeed = (scope: AccountScope, boards: Boards): Feed => {
     return sync();
   };
 
-  boards.list.watch((boardList) => void (loader.followBoards(boardList) && refresh()));
+  boards.list.watch((boardList) => {
+    const shownBoard = boardList.find(({ id }) => id === filter.getState().boardId);
+    if (shownBoard?.subscribed === false) filter.setState({ boardId: null });
+    if (loader.followBoards(boardList)) void refresh();
+  });
   scope.live.onResync((reason) => void (reason === 'opened' && atTop ? refresh() : sync()));
   scope.live.onHint('posts', (hint) => {
     hintsDuringSync.push(hint);
@@ -88,7 +95,7 @@ export const createFeed = (scope: AccountScope, boards: Boards): Feed => {
 
   return {
     store,
-    filter: createStore(() => NO_FILTER),
+    filter,
     refresh,
     loadMore: (filter) => loader.loadMore(filter),
     setAtTop: (value) => void (atTop = value),

@@ -11,7 +11,7 @@ import {
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
-import { type ReadState, readStateOf } from '../../entities/readState';
+import { isUnread, type ReadState, readStateOf } from '../../entities/readState';
 import type { AccountScope } from '../account/accountScope';
 import { oneAtATime } from '../account/oneAtATime';
 import { createSyncedQuery } from '../account/syncedQuery';
@@ -21,8 +21,8 @@ export type Reads = {
   store: StoreApi<ReadState>;
   refresh: () => Promise<void>;
   markRead: (id: AnnouncementId) => void;
-  /** Of one board, or with null of all. Posts still behind the pill stay unread. Answers with a way to undo it. */
-  markAllRead: (boardId: BoardId | null) => () => void;
+  /** Of one board, or with null of all. Posts still behind the pill stay unread. Answers with its undo, if any. */
+  markAllRead: (boardId: BoardId | null) => (() => void) | undefined;
 };
 
 const queueSchema = z.object({ ids: z.array(announcementIdSchema), moves: z.array(readThroughSchema) });
@@ -93,11 +93,13 @@ export const createReads = (scope: AccountScope, feed: Feed): Reads => {
     markAllRead: (onlyBoardId) => {
       const before = unread.current();
       const { items = [], waiting = {} } = feed.store.getState().copy ?? {};
+      const unreadItems = items.filter((item) => isUnread(store.getState(), item));
       const undos = [...(store.getState().boards ?? [])].flatMap(([boardId, { readThrough, unreadIds }]) => {
-        const seen = [...unreadIds, ...items.filter((item) => item.boardId === boardId).map((item) => item.id)];
+        const seen = [...unreadIds, ...unreadItems.filter((item) => item.boardId === boardId).map((item) => item.id)];
         const undoing = Math.max(...seen.filter((id) => !(id in waiting)).map(Number));
         return (onlyBoardId ?? boardId) === boardId && undoing > readThrough ? [{ boardId, readThrough, undoing }] : [];
       });
+      if (undos.length === 0) return undefined;
       enqueue({ moves: undos.map(({ boardId, undoing }) => ({ boardId, readThrough: undoing })) });
 
       return () => {

@@ -1,0 +1,26 @@
+import type { Announcement } from '@kkachi/api';
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { shownItems } from '../../../../entities/feedCopy';
+import type { FeedFilter } from '../../../../entities/feedFilter';
+import { isUnread } from '../../../../entities/readState';
+import { useAccount } from '../../../stores/useAccount';
+
+/** Under "unread only", a post opened from this list stays in it, so that Back returns to the same place. */
+export const useShownPosts = (filter: FeedFilter): { posts: Announcement[]; dropOpened: () => void } => {
+  const { feed, reads } = useAccount();
+  const copy = useStore(feed.store, (state) => state.copy);
+  const readState = useStore(reads.store, (state) => (filter.unreadOnly ? state : null));
+  const [openedEarlier, setOpenedEarlier] = useState(reads.store.getState().openedIds);
+
+  const posts = useMemo(() => {
+    const matching = copy ? shownItems(copy, filter) : [];
+    if (!readState) return matching;
+    return matching.filter(
+      (post) => isUnread(readState, post) || (readState.openedIds.has(post.id) && !openedEarlier.has(post.id)),
+    );
+  }, [copy, filter, readState, openedEarlier]);
+
+  return { posts, dropOpened: () => setOpenedEarlier(reads.store.getState().openedIds) };
+};
