@@ -14,7 +14,11 @@ export const ALERT_SCOPES = ['saved', 'savedAndSubscribed'] as const;
 
 const providerCredentialSchema = z.object({
   /** Kakao's access token, Naver's refresh token, or Google's or Apple's ID token. */
-  token: textSchema.min(1).max(8192),
+  token: z
+    .string()
+    .trim()
+    .max(8192)
+    .regex(/^[!-~]+$/, 'must be one word of printable ASCII'),
   /** Apple only: the raw nonce. */
   nonce: textSchema.max(256).optional(),
   /** Apple only: needed to unlink at deletion. */
