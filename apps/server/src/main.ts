@@ -1,8 +1,19 @@
 import closeWithGrace from 'close-with-grace';
 
+import { explainFailure } from './explainFailure';
 import { productionPorts } from './ports';
-import { readSettings } from './settings';
+import { readSettings, withEnvFile } from './settings';
 import { startServer } from './startServer';
 
-const server = await startServer(readSettings(process.env), productionPorts);
-closeWithGrace({ delay: 20_000, logger: server.context.logger }, async () => server.stop());
+try {
+  const { context, port, stop } = await startServer(readSettings(withEnvFile(process.env)), productionPorts);
+  const { logger, settings } = context;
+  closeWithGrace({ delay: 20_000, logger }, async ({ err, signal }) => {
+    logger[err ? 'error' : 'info']({ signal, ...(err && { err }) }, 'stopping');
+    await stop();
+  });
+  logger.info({ role: settings.ROLE, port }, 'started');
+} catch (error) {
+  console.error(explainFailure(error));
+  process.exit(1);
+}

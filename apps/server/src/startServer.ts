@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+
 import { type Context, openContext } from './context';
 import { startApi } from './http/startApi';
 import { startWorker } from './jobs/startWorker';
@@ -8,14 +10,15 @@ export type RunningServer = { context: Context; port: number | undefined; stop: 
 
 export const startServer = async (settings: Settings, ports: ServerPorts): Promise<RunningServer> => {
   const context = await openContext(settings, ports);
-  const worker = settings.ROLE === 'api' ? undefined : await startWorker(context);
-  const api = settings.ROLE === 'worker' ? undefined : await startApi(context);
-  return {
-    context,
-    port: api?.port,
-    stop: async () => {
-      await Promise.all([api?.stop(), worker?.stop()]);
-      await context.close();
-    },
-  };
+  const roles: { port?: number; stop: () => Promise<void> }[] = [];
+  const stop = once(async () => void (await Promise.all(roles.map((role) => role.stop())).finally(context.close)));
+
+  try {
+    if (settings.ROLE !== 'api') roles.push(await startWorker(context));
+    if (settings.ROLE !== 'worker') roles.push(await startApi(context));
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { context, port: roles.at(-1)?.port, stop };
 };

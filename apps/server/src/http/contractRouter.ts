@@ -1,5 +1,5 @@
 import { contract, parseRequest, resolveRoute, type RouteKey, routeKeys } from '@kkachi/api';
-import { Router } from 'express';
+import { json, type RequestHandler, Router } from 'express';
 
 import { accountHandlers } from '../accounts/routes';
 import { createAuthenticator } from '../accounts/sessions';
@@ -13,6 +13,7 @@ import { memoHandlers } from '../memos/routes';
 import { readHandlers } from '../reads/routes';
 import { savedHandlers } from '../saved/routes';
 import { encodeReply } from './encodeReply';
+import { limitAccounts } from './limitRate';
 
 export const contractRouter = (context: Context, streams: EventStreams): Router => {
   const authenticate = createAuthenticator(context);
@@ -27,20 +28,38 @@ export const contractRouter = (context: Context, streams: EventStreams): Router 
     ...alertHandlers(context),
   } as Partial<Record<RouteKey, (request: object) => Promise<object | void>>>;
 
+  const signedIn: RequestHandler[] = [
+    async (request, response, next) => {
+      response.locals.session = await authenticate(request.headers.authorization);
+      next();
+    },
+    limitAccounts(context.settings.RATE_LIMIT_PER_ACCOUNT),
+  ];
+  // Every body is JSON, so one that is labelled otherwise is read and not silently dropped.
+  const readBody = json({ limit: '128kb', type: () => true });
+
   const router = Router();
   for (const key of routeKeys) {
+    const route = contract[key];
     const handle = handlers[key];
     if (!handle) continue;
+    const answer: RequestHandler = async (request, response) => {
+      const reply = await handle({ ...parseRequest(key, request), ...response.locals.session });
+      // A phone's HTTP cache would keep one account's data for the next to find.
+      response.setHeader('cache-control', 'no-store');
+      if (!route.reply || !reply) return void response.status(204).end();
+      const bytes = encodeReply(reply);
+      response
+        .writeHead(200, { 'content-type': 'application/json; charset=utf-8', 'content-length': bytes.length })
+        .end(bytes);
+    };
     const { method, path } = resolveRoute(key, (name) => `:${name}`);
-    router[method.toLowerCase() as Lowercase<typeof method>](path, async (request, response) => {
-      const session = contract[key].public ? undefined : await authenticate(request.headers.authorization);
-      const reply = await handle({ ...parseRequest(key, request), ...session });
-      if (contract[key].reply && reply) response.type('json').send(encodeReply(reply));
-      else response.status(204).end();
-    });
+    router[method.toLowerCase() as Lowercase<typeof method>](
+      path,
+      route.public ? [] : signedIn,
+      route.body ? readBody : [],
+      answer,
+    );
   }
-  router.get('/events', async (request, response) =>
-    streams.open(await authenticate(request.headers.authorization), response),
-  );
-  return router;
+  return router.get('/events', ...signedIn, (_request, response) => streams.open(response.locals.session, response));
 };

@@ -1,28 +1,57 @@
 import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
 
 import { ApiError } from '@kkachi/api';
-import express from 'express';
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
 
 import type { Context } from '../context';
-import { createEventStreams } from '../events/eventStreams';
+import { createEventStreams, type EventStreams } from '../events/eventStreams';
 import { imageRouter } from '../posters/routes';
 import { answerError } from './answerError';
 import { contractRouter } from './contractRouter';
+import { limitAddresses } from './limitRate';
+import { logRequests } from './logRequests';
+
+// Longer than a proxy keeps an idle connection, so that it never reuses one that we are closing.
+const KEEP_ALIVE_MS = 130_000;
+// Each sign-in costs a call to a provider, whose quota is the whole app's.
+const SIGN_IN_SHARE = 1 / 50;
+
+const createApp = (context: Context, streams: EventStreams): Express => {
+  const { settings, logger, middleware } = context;
+  return (
+    express()
+      .set('trust proxy', settings.TRUSTED_PROXIES)
+      .use(logRequests(logger), ...middleware)
+      // Posters are public, and a page on any origin may show them.
+      .use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }))
+      .use(limitAddresses(settings.RATE_LIMIT_PER_ADDRESS))
+      .use('/auth', limitAddresses(Math.ceil(settings.RATE_LIMIT_PER_ADDRESS * SIGN_IN_SHARE)))
+      .use(compression(), contractRouter(context, streams), imageRouter(context))
+      .use(() => {
+        throw new ApiError(404, 'not_found', 'There is no such route');
+      })
+      .use(answerError(logger))
+  );
+};
+
+/** Lets the requests under way finish, and takes no more. */
+const drain = async (server: Server): Promise<void> => {
+  server.prependListener('request', (_request, response) => response.setHeader('connection', 'close'));
+  const sweep = setInterval(() => server.closeIdleConnections(), 50);
+  await promisify(server.close.bind(server))().finally(() => clearInterval(sweep));
+};
 
 export const startApi = async (context: Context): Promise<{ port: number; stop: () => Promise<void> }> => {
   const streams = createEventStreams(context);
-  const server = express()
-    .use([...context.middleware, express.json(), imageRouter(context), contractRouter(context, streams)])
-    .use(() => {
-      throw new ApiError(404, 'not_found', 'There is no such route');
-    })
-    .use(answerError(context.logger))
-    .listen(context.settings.PORT, context.settings.HOST);
-  await once(server, 'listening');
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context, streams));
+  await once(server.listen(context.settings.PORT, context.settings.HOST), 'listening');
   return {
     port: (server.address() as AddressInfo).port,
-    stop: async () => void (await Promise.all([streams.close(), promisify(server.close.bind(server))()])),
+    stop: async () => void (await Promise.all([drain(server), streams.close()])),
   };
 };

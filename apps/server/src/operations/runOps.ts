@@ -5,6 +5,7 @@ import { parseCommand } from '../collector/engines/commands';
 import { extractionCommands } from '../collector/extraction/commands';
 import { configCommands } from '../config/commands';
 import { openContext } from '../context';
+import { explainFailure } from '../explainFailure';
 import { ocrCommands } from '../ocr/commands';
 import type { ServerPorts } from '../ports';
 import { type Environment, readSettings } from '../settings';
@@ -13,8 +14,8 @@ import type { WithContext } from './opsCommands';
 type OpsRun = { environment: Environment; ports: ServerPorts; argv: string[] };
 
 export const runOps = async ({ environment, ports, argv }: OpsRun): Promise<void> => {
-  const withContext: WithContext = async (job) => {
-    const context = await openContext(readSettings({ LOG_LEVEL: 'error', ...environment }), ports);
+  const withContext: WithContext = async (job, work = []) => {
+    const context = await openContext(readSettings({ ...environment, LOG_LEVEL: 'error' }, work), ports);
     return job(context).finally(context.close);
   };
 
@@ -25,7 +26,7 @@ export const runOps = async ({ environment, ports, argv }: OpsRun): Promise<void
   try {
     await program.parseAsync(argv);
   } catch (error) {
-    console.error(error instanceof Error ? error.message : error);
+    console.error(explainFailure(error));
     process.exitCode = 1;
   }
 };

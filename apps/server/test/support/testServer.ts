@@ -17,6 +17,8 @@ export const testEnvironment = {
   PORT: '0',
   PUBLIC_URL: 'https://kkachi.example',
   CONTACT_EMAIL: 'help@kkachi.example',
+  RATE_LIMIT_PER_ACCOUNT: '1000000000',
+  RATE_LIMIT_PER_ADDRESS: '1000000000',
   LOG_LEVEL: 'error',
 };
 
