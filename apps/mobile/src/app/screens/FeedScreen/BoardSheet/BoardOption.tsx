@@ -15,7 +15,7 @@ const MOST_COUNTED = 99;
 
 /** Without a board, it stands for all of them. */
 export const BoardOption = ({ board, onChosen }: { board?: Board; onChosen: () => void }): ReactNode => {
-  const { t, i18n } = useTranslation('feed');
+  const { t, i18n } = useTranslation(['feed', 'boards']);
   const styles = useStyles();
   const { feed, reads } = useAccount();
   const boardId = board?.id ?? null;
@@ -23,7 +23,7 @@ export const BoardOption = ({ board, onChosen }: { board?: Board; onChosen: () =
   const count = useStore(reads.store, (state) => unreadCount(state, boardId));
 
   const name = board ? localName(i18n.language, board.name, board.nameEn) : t('allBoards');
-  const trouble = board?.active === false ? t('inactive') : board?.stale ? t('stale') : undefined;
+  const trouble = board?.active === false ? t('boards:inactive') : board?.stale ? t('stale') : undefined;
   const choose = (): void => {
     feed.filter.setState({ boardId });
     onChosen();
