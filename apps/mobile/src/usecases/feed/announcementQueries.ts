@@ -2,6 +2,8 @@ import type { Announcement, AnnouncementId, AnnouncementPage } from '@kkachi/api
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import type { Changes } from '../../entities/feedCopy';
+import type { AccountScope } from '../account/accountScope';
+import type { Feed } from './feed';
 
 /** Starts the key of every paged list outside the feed, such as a search, so that edits and takedowns reach it. */
 export const PAGED_LIST = 'pagedList';
@@ -21,7 +23,7 @@ export const patchAnnouncements = (list: Announcement[], { items, hiddenIds }: C
     .filter(({ id }) => !hiddenIds.includes(id))
     .map((held) => items.find((item) => item.id === held.id && item.revision > held.revision) ?? held);
 
-export const patchQueries = (queryClient: QueryClient, changes: Changes): void => {
+const patchQueries = (queryClient: QueryClient, changes: Changes): void => {
   queryClient.setQueriesData<PagedList>(
     { queryKey: [PAGED_LIST] },
     (list) =>
@@ -35,4 +37,10 @@ export const patchQueries = (queryClient: QueryClient, changes: Changes): void =
     queryKey: [ONE_ANNOUNCEMENT],
     predicate: ({ queryKey: [, id] }) => !changes.complete || touched.has(id),
   });
+};
+
+export const keepQueriesCurrent = ({ queryClient, live }: AccountScope, feed: Feed): void => {
+  feed.onChanges((changes) => patchQueries(queryClient, changes));
+  // A search of "My boards" finds other things once they are other boards.
+  live.onHint('boards', () => void queryClient.invalidateQueries({ queryKey: [PAGED_LIST] }));
 };
