@@ -1,12 +1,33 @@
 import { readFile } from 'node:fs/promises';
 
+import { decodeBuffer } from 'encoding-sniffer';
 import { parse } from 'yaml';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { type Catalogue, catalogueSchema } from './catalogueSchema';
+import { explainIssue, writtenField } from './fields';
 
+const describeIssue = ({ path, message }: z.core.$ZodIssue, written: unknown): string => {
+  const [, index, ...field] = path;
+  if (typeof index !== 'number') return `${path.join('.') || 'the file'} ${message}`;
+  const entry = (writtenField(written, 'boards') as unknown[])[index];
+  const label = writtenField(entry, 'id') || writtenField(entry, 'name');
+  return `entry ${index + 1}${label ? ` (${label})` : ''}: ${field.join('.') || 'it'} ${message}`;
+};
+
+const readYaml = async (path: string): Promise<unknown> => {
+  const text = decodeBuffer(await readFile(path), { userEncoding: 'utf-8' });
+  if (text.includes('\ufffd')) throw new Error('it is not saved as UTF-8');
+  // Every value stays text, so that an id such as 007 or a name such as "no" is read as it was typed.
+  return parse(text, { schema: 'failsafe', customTags: ['null'], merge: true }) ?? {};
+};
+
+/** Reads the whole catalogue, or throws an error that names each faulty entry and its cause. */
 export const loadCatalogue = async (path: string): Promise<Catalogue> => {
-  const result = catalogueSchema.safeParse(parse(await readFile(path, 'utf8')));
-  if (result.error) throw new Error(`Check the catalogue ${path}:\n${z.prettifyError(result.error)}`);
-  return result.data;
+  const refuse = (causes: string[]): never => {
+    throw new Error([`Check the catalogue ${path}:`, ...causes].join('\n- '));
+  };
+  const written = await readYaml(path).catch((error: Error) => refuse([error.message]));
+  const result = catalogueSchema.safeParse(written, { error: explainIssue });
+  return result.success ? result.data : refuse(result.error.issues.map((issue) => describeIssue(issue, written)));
 };

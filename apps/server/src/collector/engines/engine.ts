@@ -20,6 +20,8 @@ export type ListedPost = {
   /** Only where the board states a time. */
   postedAt?: Date;
   pinned: boolean;
+  /** Its place among the page's unpinned rows, from 0. A pin has one only when it stands among them too. */
+  ordinaryPlace?: number;
   /** The canonical address, which opens with no cookie. */
   url: string;
   /** Only where the list carries the whole post, as a feed does. */
