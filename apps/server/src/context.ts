@@ -1,7 +1,8 @@
-import { type Logger, pino } from 'pino';
+import type { Logger } from 'pino';
 
 import { type Database, openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
+import { createLogger } from './logger';
 import type { ServerPorts } from './ports';
 import type { Settings } from './settings';
 
@@ -10,7 +11,7 @@ export type Context = ServerPorts & { settings: Settings; logger: Logger; db: Da
 
 /** Connects to the database and migrates it. */
 export const openContext = async (settings: Settings, ports: ServerPorts): Promise<Context> => {
-  const logger = pino({ level: settings.LOG_LEVEL });
+  const logger = createLogger(settings.LOG_LEVEL);
   const db = openDatabase(settings.DATABASE_URL, logger);
   const context: Context = { ...ports, settings, logger, db, close: () => db.$client.end() };
   try {
