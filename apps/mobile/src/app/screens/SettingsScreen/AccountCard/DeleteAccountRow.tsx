@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { unlinksByFreshSignIn } from '../../../../usecases/access/access';
+import { CardRow } from '../../../components/Card/CardRow';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { useAccount } from '../../../stores/useAccount';
+import { useServices } from '../../../stores/useServices';
+
+export const DeleteAccountRow = ({ disabled }: { disabled: boolean }): ReactNode => {
+  const { t } = useTranslation(['settings', 'common']);
+  const { access, toasts } = useServices();
+  const account = useAccount();
+  const [step, setStep] = useState<'idle' | 'asking' | 'deleting'>('idle');
+
+  const ask = (): void => setStep('asking');
+
+  const deleteAccount = async (): Promise<void> => {
+    setStep('deleting');
+    try {
+      await access.deleteAccount(account);
+      toasts.show({ message: t('deletion.done') });
+    } catch {
+      setStep('idle');
+      toasts.show({ message: t('deletion.failed'), action: { label: t('common:retry'), onPress: ask } });
+    }
+  };
+
+  const paragraphs = [t('deletion.message')];
+  if (unlinksByFreshSignIn(account.provider)) {
+    paragraphs.push(t('deletion.freshSignIn', { provider: t(`provider.${account.provider}`) }));
+  }
+
+  return (
+    <>
+      <CardRow kind="destructive" label={t('deletion.action')} disabled={disabled} onPress={ask} />
+      <ConfirmDialog
+        destructive
+        open={step !== 'idle'}
+        busy={step === 'deleting'}
+        title={t('deletion.title')}
+        message={paragraphs.join('\n\n')}
+        confirmLabel={t('deletion.confirm')}
+        onConfirm={deleteAccount}
+        onCancel={() => setStep('idle')}
+      />
+    </>
+  );
+};
