@@ -1,5 +1,8 @@
 CREATE TYPE "public"."alert_scope" AS ENUM('saved', 'savedAndSubscribed');--> statement-breakpoint
 CREATE TYPE "public"."provider" AS ENUM('kakao', 'naver', 'google', 'apple');--> statement-breakpoint
+CREATE TYPE "public"."alert_kind" AS ENUM('reminder', 'lastDay', 'moved', 'post');--> statement-breakpoint
+CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
+CREATE TYPE "public"."keyword_scope" AS ENUM('subscribed', 'all');--> statement-breakpoint
 CREATE TYPE "public"."deadline_source" AS ENUM('text', 'poster', 'operator');--> statement-breakpoint
 CREATE TYPE "public"."board_category" AS ENUM('department', 'college', 'central', 'extracurricular');--> statement-breakpoint
 CREATE SEQUENCE "public"."announcement_revisions" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
@@ -22,6 +25,54 @@ CREATE TABLE "users" (
 	"alert_scope" "alert_scope" DEFAULT 'saved' NOT NULL,
 	"timezone" text DEFAULT 'Asia/Seoul' NOT NULL,
 	CONSTRAINT "users_identity" UNIQUE("provider","auth_subject")
+);
+--> statement-breakpoint
+CREATE TABLE "board_bells" (
+	"user_id" uuid NOT NULL,
+	"board_id" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "board_bells_user_id_board_id_pk" PRIMARY KEY("user_id","board_id")
+);
+--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"platform" "device_platform" NOT NULL,
+	"last_seen" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "device_tokens_session" UNIQUE("session_id"),
+	CONSTRAINT "device_tokens_token" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "keywords" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"terms" text[] NOT NULL,
+	"scope" "keyword_scope" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "keywords_terms" UNIQUE("user_id","terms")
+);
+--> statement-breakpoint
+CREATE TABLE "news_progress" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"awaiting_body" bigint[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sent_alerts" (
+	"user_id" uuid NOT NULL,
+	"kind" "alert_kind" NOT NULL,
+	"announcement_id" bigint NOT NULL,
+	"occasion" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"outboxes" uuid[] NOT NULL,
+	CONSTRAINT "sent_alerts_once" PRIMARY KEY("user_id","kind","announcement_id","occasion")
+);
+--> statement-breakpoint
+CREATE TABLE "sent_mornings" (
+	"day" date PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "announcements" (
@@ -187,6 +238,12 @@ CREATE TABLE "saved_items" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_bells" ADD CONSTRAINT "board_bells_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_bells" ADD CONSTRAINT "board_bells_subscription" FOREIGN KEY ("user_id","board_id") REFERENCES "public"."subscriptions"("user_id","board_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "keywords" ADD CONSTRAINT "keywords_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_alerts" ADD CONSTRAINT "sent_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_board_id_boards_id_fk" FOREIGN KEY ("board_id") REFERENCES "public"."boards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_board_id_boards_id_fk" FOREIGN KEY ("board_id") REFERENCES "public"."boards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -201,6 +258,8 @@ ALTER TABLE "read_marks" ADD CONSTRAINT "read_marks_announcement_id_announcement
 ALTER TABLE "saved_items" ADD CONSTRAINT "saved_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_items" ADD CONSTRAINT "saved_items_announcement_id_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."announcements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "board_bells_board_id_index" ON "board_bells" USING btree ("board_id");--> statement-breakpoint
+CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "announcements_by_board" ON "announcements" USING btree ("board_id","posted_at","tie_key","id") WHERE not "announcements"."hidden";--> statement-breakpoint
 CREATE INDEX "announcements_by_time" ON "announcements" USING btree ("posted_at","tie_key","id");--> statement-breakpoint
 CREATE INDEX "announcements_by_arrival" ON "announcements" USING btree ("board_id","id","posted_at","tie_key","repost_key") WHERE (not "announcements"."hidden" and (not "announcements"."backfilled" or "announcements"."first_seen_at" - "announcements"."posted_at" < interval '1 day'));--> statement-breakpoint
