@@ -4,6 +4,8 @@ import type { Context } from '../context';
 import { announcements } from '../db/schema/announcements';
 import { subscriptions } from '../db/schema/boards';
 import { arrivedUnread, neverOpened } from '../reads/isUnread';
+import { type Filter, passesFilter } from '../search/filter';
+import { createSearch } from '../search/searchFeed';
 import type { ApiAnnouncement } from './announcementContent';
 import { prepareAnnouncementList } from './announcementList';
 import {
@@ -27,24 +29,29 @@ const someBoards = sql`
     lateral (${shownPastCursor} and ${announcements.boardId} = scope.board_id ${newestFirst} ${onePage}) newest
   ${newestFirst} ${onePage}`;
 
-// Sorted first, so that read marks are looked up only until the page is full.
+// Unread posts are few, so no index but their own is asked. They are sorted first, and tested until the page is full.
 const unreadOnly = sql`
   select id from (
     select arrived.* from ${subscriptions}, lateral (
-      select ${feedKey}, ${announcements.boardId}, ${announcements.repostKey} from ${announcements}
-      where ${announcements.boardId} = ${subscriptions.boardId} and ${arrivedUnread} offset 0) arrived
-    where ${followedInScope} ${newestFirst} offset 0) ${announcements}
-  where ${pastCursor} and ${neverOpened} ${newestFirst} ${onePage}`;
+      select ${feedKey} from ${announcements}
+      where ${announcements.boardId} = ${subscriptions.boardId} and ${arrivedUnread} and (${pastCursor}) is true
+      offset 0) arrived
+    where ${followedInScope} ${newestFirst} offset 0) candidate
+  where exists (select from ${announcements}
+    where ${announcements.id} = candidate.id and ${passesFilter} and ${neverOpened} offset 0)
+  ${newestFirst} ${onePage}`;
 
-export const createFeed = (
-  context: Context,
-): ((request: FeedRequest, unread: boolean) => Promise<ApiAnnouncement[]>) => {
+type Feed = (request: FeedRequest & Filter & { unread: boolean }) => Promise<ApiAnnouncement[]>;
+
+export const createFeed = (context: Context): Feed => {
   const listEveryBoard = prepareAnnouncementList(context, 'feed_of_every_board', everyBoard);
   const listSomeBoards = prepareAnnouncementList(context, 'feed', someBoards);
   const listUnread = prepareAnnouncementList(context, 'unread_feed', unreadOnly);
+  const search = createSearch(context);
 
-  return (request, unread) => {
-    if (unread) return listUnread(request);
+  return (request) => {
+    if (request.unread) return listUnread(request);
+    if (request.terms.length > 0 || request.topics.length > 0) return search(request);
     return spansEveryBoard(request) ? listEveryBoard(request) : listSomeBoards(request);
   };
 };

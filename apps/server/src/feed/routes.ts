@@ -1,4 +1,4 @@
-import { type announcementRoutes, ApiError, type ParsedRequest } from '@kkachi/api';
+import { type announcementRoutes, ApiError } from '@kkachi/api';
 import { searchTerms } from '@kkachi/rules';
 import { sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
@@ -8,19 +8,17 @@ import type { Context } from '../context';
 import { announcements } from '../db/schema/announcements';
 import { argument } from '../db/statement';
 import type { Handlers } from '../http/handlers';
-import { createSearch } from '../search/searchFeed';
 import type { ApiAnnouncement } from './announcementContent';
 import { createAnnouncementLoader, prepareAnnouncementList } from './announcementList';
 import { createChanges } from './changes';
 import { copyIds } from './copies';
 import { createDeadlines } from './deadlines';
-import { type FeedRequest, TOP_OF_FEED } from './feedOrder';
+import { TOP_OF_FEED } from './feedOrder';
 import { createFeed } from './listFeed';
 import { readPosition } from './position';
 
 export const announcementHandlers = (context: Context): Handlers<typeof announcementRoutes> => {
   const feed = createFeed(context);
-  const search = createSearch(context);
   const changes = createChanges(context);
   const deadlines = createDeadlines(context);
   const load = createAnnouncementLoader(context);
@@ -30,15 +28,6 @@ export const announcementHandlers = (context: Context): Handlers<typeof announce
     sql`select unnest(${copyIds}) from ${announcements} where ${announcements.id} = ${argument('id', 'bigint')}`,
   );
 
-  const list = async (
-    request: FeedRequest,
-    { q, topics, unread }: ParsedRequest<'GET /announcements'>['query'],
-  ): Promise<ApiAnnouncement[]> => {
-    const terms = searchTerms(q ?? '');
-    if (q && terms.length === 0) return [];
-    return q || topics.length > 0 ? search(request, { terms, topics, unread }) : feed(request, unread);
-  };
-
   const requireAnnouncement = async (userId: string, id: string): Promise<ApiAnnouncement> => {
     const [announcement] = await load(userId, [id]);
     if (!announcement) throw new ApiError(404, 'not_found', `There is no announcement ${id}`);
@@ -47,13 +36,12 @@ export const announcementHandlers = (context: Context): Handlers<typeof announce
 
   return {
     'GET /announcements': async ({ userId, query }) => {
-      const { cursor, limit, scope, board = null } = query;
+      const { cursor, limit, scope, topics, unread, q = '', board = null } = query;
       const position = cursor ? readPosition(cursor) : TOP_OF_FEED;
+      const terms = searchTerms(q);
       // One more than the page tells whether another follows.
-      const found = await list(
-        { ...position, userId, board, followedOnly: scope === 'subscribed', count: limit + 1 },
-        query,
-      );
+      const page = { ...position, userId, board, followedOnly: scope === 'subscribed', count: limit + 1 };
+      const found = q && terms.length === 0 ? [] : await feed({ ...page, terms, topics, unread });
       if (board && found.length === 0) await requireBoard(context.db, board);
       return { items: found.slice(0, limit), nextCursor: found.length > limit ? found[limit - 1]!.sortKey : null };
     },

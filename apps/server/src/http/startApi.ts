@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
+import { constants } from 'node:zlib';
 
 import { ApiError } from '@kkachi/api';
 import compression from 'compression';
@@ -20,6 +21,8 @@ import { logRequests } from './logRequests';
 const KEEP_ALIVE_MS = 130_000;
 // Each sign-in costs a call to a provider, whose quota is the whole app's.
 const SIGN_IN_SHARE = 1 / 50;
+// Half the default's time, for a twentieth more bytes.
+const LIGHT_COMPRESSION = { level: 2, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } } };
 
 const createApp = (context: Context, streams: EventStreams): Express => {
   const { settings, logger, middleware } = context;
@@ -31,7 +34,7 @@ const createApp = (context: Context, streams: EventStreams): Express => {
       .use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }))
       .use(limitAddresses(settings.RATE_LIMIT_PER_ADDRESS))
       .use('/auth', limitAddresses(Math.ceil(settings.RATE_LIMIT_PER_ADDRESS * SIGN_IN_SHARE)))
-      .use(compression(), contractRouter(context, streams), imageRouter(context))
+      .use(compression(LIGHT_COMPRESSION), contractRouter(context, streams), imageRouter(context))
       .use(() => {
         throw new ApiError(404, 'not_found', 'There is no such route');
       })

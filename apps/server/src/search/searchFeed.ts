@@ -1,11 +1,9 @@
-import type { Topic } from '@kkachi/api';
 import { and, type SQL, sql } from 'drizzle-orm';
 import { memoize } from 'es-toolkit';
 
 import type { Context } from '../context';
 import { announcements, PERIOD_LENGTHS, periodNumber, periodsOf } from '../db/schema/announcements';
-import { subscriptions } from '../db/schema/boards';
-import { argument, studentId } from '../db/statement';
+import { argument } from '../db/statement';
 import type { ApiAnnouncement } from '../feed/announcementContent';
 import { prepareAnnouncementList } from '../feed/announcementList';
 import {
@@ -19,15 +17,13 @@ import {
   spansEveryBoard,
 } from '../feed/feedOrder';
 import { readPosition } from '../feed/position';
-import { isUnread } from '../reads/isUnread';
+import { type Filter, hasAllTerms, hasAnyTopic } from './filter';
 import { gramsOfTerm } from './grams';
-import { matchesTerms } from './matchesTerms';
 
-type Filter = { terms: string[]; topics: Topic[]; unread: boolean };
-type Search = (request: FeedRequest, filter: Filter) => Promise<ApiAnnouncement[]>;
+type Search = (request: FeedRequest & Filter) => Promise<ApiAnnouncement[]>;
 
 /** Which conditions a statement has. */
-type Shape = Record<'terms' | 'topics' | 'boards' | 'recent' | 'unread', boolean>;
+type Shape = Record<'terms' | 'topics' | 'boards' | 'recent', boolean>;
 
 const newestTime = sql`(select max(${announcements.postedAt}) from ${announcements} where ${announcements.postedAt} <= ${cursorTime})`;
 
@@ -38,20 +34,16 @@ const latestPeriods = sql`(select array[latest, latest - 1] from (select ${perio
 const selectIds = (shape: Shape): SQL => {
   const indexed = and(
     sql`${announcements.searchGrams} @> ${argument('grams', 'int[]')}`.if(shape.terms),
-    sql`${announcements.topics} && ${argument('topics', 'text[]')}`.if(shape.topics),
+    hasAnyTopic.if(shape.topics),
     sql`array[${announcements.boardId}] && array(${boardsInScope})`.if(shape.boards),
     sql`${periodsOf(announcements.postedAt)} && ${latestPeriods}`.if(shape.recent),
   );
-  const confirmed = and(
-    matchesTerms(announcements.searchText, argument('terms', 'text[]')).if(shape.terms),
-    sql`exists (select from ${subscriptions} where ${subscriptions.userId} = ${studentId}
-      and ${subscriptions.boardId} = ${announcements.boardId} and ${isUnread})`.if(shape.unread),
-  );
   return sql`
     select id from (
-      select * from (select ${feedKey} from ${announcements} where ${indexed} and ${announcements.hidden} is not true offset 0) ${announcements}
-      where ${pastCursor} ${newestFirst} offset 0) candidate
-    ${sql`where exists (select from ${announcements} where ${announcements.id} = candidate.id and ${confirmed} offset 0)`.if(confirmed)}
+      select * from (
+        select ${feedKey}, ${announcements.hidden} from ${announcements} where ${indexed} offset 0) ${announcements}
+      where not hidden and ${pastCursor} ${newestFirst} offset 0) candidate
+    ${sql`where exists (select from ${announcements} where ${announcements.id} = candidate.id and ${hasAllTerms} offset 0)`.if(shape.terms)}
     ${newestFirst} ${onePage}`;
 };
 
@@ -66,20 +58,21 @@ export const createSearch = (context: Context): Search => {
     getCacheKey: nameOf,
   });
 
-  return async (request, { terms, topics, unread }) => {
-    const shape = { terms: terms.length > 0, topics: topics.length > 0, boards: !spansEveryBoard(request), unread };
+  return async (request) => {
+    const { terms, topics, count } = request;
+    const shape = { terms: terms.length > 0, topics: topics.length > 0, boards: !spansEveryBoard(request) };
     const grams = terms.flatMap(gramsOfTerm);
     const found: ApiAnnouncement[] = [];
 
     let days: number | undefined = PERIOD_LENGTHS[0];
     for (;;) {
       const last = found.at(-1);
-      const rest = { ...request, ...(last && readPosition(last.sortKey)), count: request.count - found.length };
-      found.push(...(await listOf({ ...shape, recent: days !== undefined })({ ...rest, terms, grams, topics, days })));
-      if (days === undefined || found.length === request.count) return found;
+      const rest = { ...request, ...(last && readPosition(last.sortKey)), count: count - found.length };
+      found.push(...(await listOf({ ...shape, recent: days !== undefined })({ ...rest, grams, days })));
+      if (days === undefined || found.length === count) return found;
 
-      const daysNeeded: number = (days * (request.count - found.length)) / Math.max(found.length, 0.5);
-      days = PERIOD_LENGTHS.find((length) => length > days! && length >= daysNeeded);
+      const daysNeeded: number = (days * count) / Math.max(found.length, 0.5);
+      days = PERIOD_LENGTHS.find((length) => length >= daysNeeded);
     }
   };
 };
