@@ -37,6 +37,7 @@ describe('a catalogue', () => {
 
   it.each([
     ['a BOM and CRLF', `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`],
+    ['bare CR and no-break spaces', CLEAN.replaceAll('\n', '\r').replaceAll(' ', '\u00a0')],
     ['UTF-16', Buffer.from(`\ufeff${CLEAN}`, 'utf16le')],
     ['decomposed Hangul', CLEAN.normalize('NFD')],
     [

@@ -18,8 +18,10 @@ const describeIssue = ({ path, message }: z.core.$ZodIssue, written: unknown): s
 const readYaml = async (path: string): Promise<unknown> => {
   const text = decodeBuffer(await readFile(path), { userEncoding: 'utf-8' });
   if (text.includes('\ufffd')) throw new Error('it is not saved as UTF-8');
+  // Text pasted from a web page brings spaces that YAML does not count as such.
+  const plain = text.replace(/\p{Space_Separator}/gu, ' ').replace(/\r\n?/g, '\n');
   // Every value stays text, so that an id such as 007 or a name such as "no" is read as it was typed.
-  return parse(text, { schema: 'failsafe', customTags: ['null'], merge: true }) ?? {};
+  return parse(plain, { schema: 'failsafe', customTags: ['null'], merge: true }) ?? {};
 };
 
 /** Reads the whole catalogue, or throws an error that names each faulty entry and its cause. */

@@ -1,7 +1,7 @@
 const ADDRESS_OR_CANDIDATE = /(?:https?:\/\/|www\.)[!-~]+|(?<![\dA-Z])(19[89]\d|20[0-3]\d)(\d{4,6}|-\d{5})(?!\d)/g;
 const CONTEXT = 32;
 
-const CALLED_STUDENT_NUMBER = /(학\s?번|student\s?(id|no|number))[은는이]?[\s:：.()[\]=_-]*$/i;
+const CALLED_STUDENT_NUMBER = /(학\s?번|student\s?(id|no|number))[은는이]?[\s:：.()[\]=]*$/i;
 const OTHER_NUMBER_BEFORE = [
   /(?<!\d)(\d{2,6}-|0\d{1,2}[ ).] ?)$/, // the rest of a phone or account number
   /[₩￦$€]\s?$|(KRW|USD) $/,
