@@ -4,9 +4,9 @@ import { openSampleCampus } from './campus/sample/openSampleCampus';
 import { enrolReturningStudent } from './campus/sample/returningStudent';
 import { createDatabaseIfMissing, openDevNotes } from './stack/devDatabase';
 import { readDevSettings } from './stack/devSettings';
-import { liveWebApp } from './stack/liveWebApp';
 import { startDevStack } from './stack/startDevStack';
 import { exitOnProblem } from './stack/startupProblem';
+import { liveWebApp } from './stack/webApps';
 
 const run = async (): Promise<void> => {
   const settings = readDevSettings();

@@ -22,14 +22,14 @@ export type PostFields = Partial<Omit<CampusPost, 'id' | 'boardId'>>;
 export type Asset = { bytes: Buffer; contentType: string };
 
 /** What a campus holds before anyone changes it. */
-export type CampusContent = {
+type CampusContent = {
   boards: CampusBoard[];
   postsUntil: (today: KstDay) => CampusPost[];
   findAsset: (name: string) => Promise<Asset | undefined>;
 };
 
 /** Posts that were published, edited or removed by hand, each as it now stands. */
-export type ChangeLog = { posts: CampusPost[]; save: (post: CampusPost) => Promise<void> };
+type ChangeLog = { posts: CampusPost[]; save: (post: CampusPost) => Promise<void> };
 
 export type Campus = {
   boards: CampusBoard[];
@@ -44,15 +44,17 @@ export type Campus = {
 
 const FIRST_PUBLISHED_ID = 900_000_000;
 
-export const emptyContent: CampusContent = { boards: [], postsUntil: () => [], findAsset: async () => undefined };
+const noContent: CampusContent = { boards: [], postsUntil: () => [], findAsset: async () => undefined };
 
-export const createCampus = (content: CampusContent, log: ChangeLog, now: () => Date): Campus => {
-  const changed = new Map(log.posts.map((post) => [post.id, post]));
+type CampusOptions = { now: () => Date; content?: CampusContent; log?: ChangeLog };
+
+export const createCampus = ({ now, content = noContent, log }: CampusOptions): Campus => {
+  const changed = new Map(log?.posts.map((post) => [post.id, post]));
   const assets = new Map<string, Asset>();
 
   const keep = async (post: CampusPost): Promise<CampusPost> => {
     changed.set(post.id, post);
-    await log.save(post);
+    await log?.save(post);
     return post;
   };
 

@@ -7,7 +7,11 @@ import type { DevStack } from './startDevStack';
 export type Student = { name: string; provider: Provider; id: User['id']; token: string; api: ApiClient };
 
 /** Signs a test login in as the app would, through the real verifier. */
-export const signIn = async ({ apiUrl, devUrl }: DevStack, provider: Provider, name: string): Promise<Student> => {
+export const signIn = async (
+  { apiUrl, devUrl }: Pick<DevStack, 'apiUrl' | 'devUrl'>,
+  provider: Provider,
+  name: string,
+): Promise<Student> => {
   const body = await fetchTestCredential(devUrl, provider, name);
   const { token, user } = await clientFor(apiUrl)('POST /auth/{provider}', { params: { provider }, body });
   return { name, provider, id: user.id, token, api: clientFor(apiUrl, token) };

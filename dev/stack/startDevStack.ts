@@ -75,6 +75,7 @@ export const startDevStack = async (options: StackOptions): Promise<DevStack> =>
 
     const stack = { apiUrl, devUrl, context: server.context, campus, outages, stop };
     site.get('/addresses.json', (_request, response) => response.json({ apiUrl }));
+    site.get('/favicon.ico', (_request, response) => response.sendStatus(204));
     if (webApp) site.use(webApp.handler);
     return stack;
   } catch (error) {

@@ -32,13 +32,13 @@ export const openSampleCampus = async (notes: DevNotes, now: () => Date = () => 
       files: s === 0 ? [{ name: '신청서.png', asset: 'a.png' }] : [],
     })),
   );
-  return createCampus(
-    {
+  return createCampus({
+    now,
+    content: {
       boards: sampleBoards,
       postsUntil: () => posts,
       findAsset: (name) => plainPoster({ lines: ['아이디어 공모전', name] }),
     },
-    { posts: await notes.read<CampusPost>('post'), save: (post) => notes.write('post', post.id, post) },
-    now,
-  );
+    log: { posts: await notes.read<CampusPost>('post'), save: (post) => notes.write('post', post.id, post) },
+  });
 };

@@ -1,0 +1,20 @@
+import type { BrowserContext } from '@playwright/test';
+
+/** Gathers the warnings and errors that a test did not say it would provoke. */
+export const createConsoleWatch = () => {
+  // FlashList's sticky headers ask for the phone's animation driver on every platform.
+  const allowed = [/`useNativeDriver` is not supported/, /404.*\/(saved|memos)\)$/];
+  const heard: string[] = [];
+  return {
+    allow: (pattern: RegExp) => void allowed.push(pattern),
+    complaints: () => heard.filter((text) => !allowed.some((pattern) => pattern.test(text))),
+    listenTo: (context: BrowserContext) => {
+      context.on('weberror', (failure) => heard.push(String(failure.error().stack || failure.error())));
+      context.on('console', (message) => {
+        if (['warning', 'error'].includes(message.type())) heard.push(`${message.text()} (${message.location().url})`);
+      });
+    },
+  };
+};
+
+export type ConsoleWatch = ReturnType<typeof createConsoleWatch>;
