@@ -1,9 +1,10 @@
 import { kstDay } from '@kkachi/rules';
-import { pick } from 'es-toolkit';
+import { compact, pick, sortBy } from 'es-toolkit';
 
 import type { AnnouncementRow } from '../../db/schema/announcements';
 import { type SearchColumns, searchColumns } from '../../search/searchColumns';
 import { type DeadlineColumns, deadlineColumns, type MoveColumns, moveColumns, NO_DEADLINE } from './deadlineColumns';
+import { surePosterDeadline } from './posterDeadline';
 import { readDeadline } from './readDeadline';
 import { readTopics } from './readTopics';
 import { repostKey } from './repostKey';
@@ -14,9 +15,12 @@ export type NoticeContent = Pick<AnnouncementRow, 'title' | 'body' | 'bodyPendin
 
 type DerivedColumns = SearchColumns & DeadlineColumns & MoveColumns & Pick<AnnouncementRow, 'topics' | 'repostKey'>;
 
-const deadlineByRules = ({ title, body, postedAt }: NoticeContent): DeadlineColumns => {
-  const inText = readDeadline({ title, body, postedOn: kstDay(postedAt) });
-  return inText ? deadlineColumns(inText, 'text') : NO_DEADLINE;
+const deadlineByRules = ({ title, body, postedAt, posters }: NoticeContent): DeadlineColumns => {
+  const postedOn = kstDay(postedAt);
+  const inText = readDeadline({ title, body, postedOn });
+  if (inText) return deadlineColumns(inText, 'text');
+  const [onPoster] = sortBy(compact(posters.map((poster) => surePosterDeadline(poster, postedOn))), ['day']);
+  return onPoster ? deadlineColumns(onPoster, 'poster') : NO_DEADLINE;
 };
 
 /**
@@ -25,7 +29,7 @@ const deadlineByRules = ({ title, body, postedAt }: NoticeContent): DeadlineColu
  */
 export const deriveColumns = (
   content: NoticeContent,
-  change?: { stored: AnnouncementRow; at: Date },
+  change?: { stored: AnnouncementRow; at?: Date },
 ): DerivedColumns => {
   const stored = change?.stored;
   const deadline =

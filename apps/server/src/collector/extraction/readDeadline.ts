@@ -2,18 +2,16 @@ import type { KstDay } from '@kkachi/rules';
 import { maxBy, minBy } from 'es-toolkit';
 
 import { dayNumberOf, kstDayOf } from './calendar';
-import { findPeriods } from './findPeriods';
+import { findPeriods, type Period } from './findPeriods';
 import { quote, squeeze } from './squeeze';
 import { weighBody, type WeighedPeriod, WEIGHT, weighTitle } from './weighPeriods';
 
-export type Deadline = {
+export type Deadline = Pick<Period, 'shape' | 'weekdayAgrees'> & {
   day: KstDay;
   /** `HH:mm`, where one is stated. */
   time: string | null;
   /** The line that it was read from. */
   evidence: string;
-  /** Null when no weekday is written. */
-  weekdayAgrees: boolean | null;
 };
 
 const MAX_DAYS_AHEAD = 366;
@@ -56,6 +54,7 @@ export const readDeadline = (notice: { title: string; body: string; postedOn: Ks
     day: kstDayOf(day),
     time: chosen.time,
     evidence: quote(text, squeezed, chosen.from, chosen.to),
+    shape: chosen.shape,
     weekdayAgrees: chosen.weekdayAgrees,
   };
 };
