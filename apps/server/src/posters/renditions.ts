@@ -1,4 +1,4 @@
-import { THUMBNAIL_MAX_TALLNESS } from '@kkachi/api';
+import { SLICE_MAX_SIDE, THUMBNAIL_MAX_TALLNESS } from '@kkachi/api';
 import { range } from 'es-toolkit';
 import sharp, { type Sharp } from 'sharp';
 
@@ -9,8 +9,8 @@ export const RENDITION_TYPE = 'image/webp';
 
 const THUMBNAIL_MAX_BYTES = 30_000;
 const THUMBNAIL_PIXELS = 360 * 480;
-/** Android blurs an image with a longer side. */
-const SLICE_MAX_SIDE = 2048;
+/** A phone holds all of a poster's slices at once, at four bytes a pixel. */
+const SLICED_MAX_PIXELS = 24e6;
 
 const MIN_SHORT_SIDE = 80;
 const MIN_LONG_SIDE = 200;
@@ -48,7 +48,11 @@ export const drawThumbnail = async (original: Buffer, size: Size, pixels = THUMB
 
 export const drawSlices = async (original: Buffer, size: Size): Promise<Slice[]> => {
   if (size.height <= SLICE_MAX_SIDE) return [];
-  const width = Math.min(size.width, SLICE_MAX_SIDE);
+  const width = Math.min(
+    size.width,
+    SLICE_MAX_SIDE,
+    Math.floor(Math.sqrt((SLICED_MAX_PIXELS * size.width) / size.height)),
+  );
   const fullHeight = Math.round((size.height * width) / size.width);
   const evenHeight = Math.ceil(fullHeight / Math.ceil(fullHeight / SLICE_MAX_SIDE));
 

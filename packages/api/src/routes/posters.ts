@@ -1,7 +1,11 @@
+import { filetypemime } from 'magic-bytes.js';
 import { z } from 'zod';
 
 /** A thumbnail is at most this many times as tall as it is wide. That of a taller poster shows its top. */
 export const THUMBNAIL_MAX_TALLNESS = 1.5;
+
+/** In pixels. Android blurs an image with a longer side. */
+export const SLICE_MAX_SIDE = 2048;
 
 /** Every address loads as it is, with no token. */
 export const posterSchema = z.object({
@@ -16,19 +20,20 @@ export const posterSchema = z.object({
 });
 export type Poster = z.infer<typeof posterSchema>;
 
-/** The raster formats that both systems show and keep in an album. */
-const POSTER_FORMATS = [
-  { extension: 'jpg', contentType: 'image/jpeg', signature: /^\xff\xd8\xff/ },
-  { extension: 'png', contentType: 'image/png', signature: /^\x89PNG\r\n/ },
-  { extension: 'gif', contentType: 'image/gif', signature: /^GIF8[79]a/ },
-  { extension: 'webp', contentType: 'image/webp', signature: /^RIFF[^]{4}WEBP/ },
-];
-export type PosterFormat = { extension: string; contentType: string };
+type PosterFormat = { extension: string; contentType: string };
 
-export const POSTER_SIGNATURE_BYTES = 12;
+/** The raster formats that both systems show and keep in an album. */
+const POSTER_FORMATS: PosterFormat[] = [
+  { extension: 'jpg', contentType: 'image/jpeg' },
+  { extension: 'png', contentType: 'image/png' },
+  { extension: 'gif', contentType: 'image/gif' },
+  { extension: 'webp', contentType: 'image/webp' },
+];
+
+export const POSTER_SIGNATURE_BYTES = 16;
 
 /** Goes by a file's first bytes, since its name and its server's word are often wrong. */
 export const posterFormatOf = (bytes: Uint8Array): PosterFormat | undefined => {
-  const start = String.fromCharCode(...bytes.subarray(0, POSTER_SIGNATURE_BYTES));
-  return POSTER_FORMATS.find(({ signature }) => signature.test(start));
+  const contentTypes = filetypemime(bytes.subarray(0, POSTER_SIGNATURE_BYTES));
+  return POSTER_FORMATS.find(({ contentType }) => contentTypes.includes(contentType));
 };

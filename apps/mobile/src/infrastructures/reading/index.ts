@@ -1,3 +1,5 @@
 import type { ReadingPorts } from '../../repositories/readingPorts';
+import { phoneAlbum } from './phoneAlbum';
+import { PhoneWebPage } from './PhoneWebPage';
 
-export const createPhoneReadingPorts = (): ReadingPorts => ({});
+export const createPhoneReadingPorts = (): ReadingPorts => ({ album: phoneAlbum, WebPage: PhoneWebPage });

@@ -1,0 +1,52 @@
+import { isZoomed, movedBy, pinched } from '../../../entities/posterZoom';
+import type { Stage } from './useStage';
+
+export const ZOOM_STEP = 1.6;
+/** How much of the screen one step scrolls. */
+const SCROLL_STEP = 0.6;
+const WHEEL_DISTANCE_TO_DOUBLE = 300;
+
+export const DIRECTIONS = ['up', 'down', 'left', 'right'] as const;
+export type Direction = (typeof DIRECTIONS)[number];
+
+type KeyEvent = { nativeEvent: { key: string } };
+type WheelEvent = {
+  nativeEvent: Record<'deltaX' | 'deltaY' | 'clientX' | 'clientY', number>;
+  currentTarget: { getBoundingClientRect: () => { left: number; top: number } };
+};
+
+/** One step of a keyboard or a screen reader. As with a finger, sideways turns the page unless zoomed. */
+export const stepTowards = (stage: Stage, direction: Direction): void => {
+  const across = Number(direction === 'right') - Number(direction === 'left');
+  const down = Number(direction === 'down') - Number(direction === 'up');
+  const { width, height } = stage.frame().viewport;
+  if (across && !isZoomed(stage.scale.get())) stage.turnBy(across);
+  else stage.glideBy({ x: -across * width * SCROLL_STEP, y: -down * height * SCROLL_STEP });
+};
+
+/** View props for a keyboard and a mouse wheel, where the platform reports them. */
+export const keyAndWheelProps = (stage: Stage, onClose: () => void): object => {
+  const keys: Record<string, () => void> = {
+    ArrowUp: () => stepTowards(stage, 'up'),
+    ArrowDown: () => stepTowards(stage, 'down'),
+    ArrowLeft: () => stepTowards(stage, 'left'),
+    ArrowRight: () => stepTowards(stage, 'right'),
+    '+': () => stage.zoomBy(ZOOM_STEP),
+    '=': () => stage.zoomBy(ZOOM_STEP),
+    '-': () => stage.zoomBy(1 / ZOOM_STEP),
+    Escape: onClose,
+  };
+  return {
+    onKeyDown: ({ nativeEvent }: KeyEvent) => keys[nativeEvent.key]?.(),
+    onWheel: ({ nativeEvent: { deltaX, deltaY, clientX, clientY }, currentTarget }: WheelEvent) => {
+      const { left, top } = currentTarget.getBoundingClientRect();
+      const cursor = { x: clientX - left, y: clientY - top };
+      const frame = stage.frame();
+      stage.jumpTo(
+        frame.scrolls
+          ? movedBy(frame, stage.placement(), { x: -deltaX, y: -deltaY })
+          : pinched(frame, stage.placement(), 2 ** (-deltaY / WHEEL_DISTANCE_TO_DOUBLE), cursor, cursor),
+      );
+    },
+  };
+};
