@@ -1,1 +1,127 @@
-export const alerts = { ko: {}, en: {} };
+export const alerts = {
+  ko: {
+    channel: { deadlines: '마감 알림', posts: '새 글 알림' },
+    ring: {
+      reminder: '{{dDay}} · {{closing}} 마감',
+      moved: '마감일 변경 · {{closing}} 마감',
+      post: '새 글 · {{board}}',
+      keyword: '‘{{keyword}}’ 새 글 · {{board}}',
+    },
+    changeFailed: '알림 설정을 바꾸지 못했어요',
+    loadFailed: '알림 설정을 불러오지 못했어요',
+    permission: {
+      undecided: {
+        status: '허용 필요',
+        sentence: '마감과 새 글을 제때 알려 드리려면 알림 허용이 필요해요',
+        action: '알림 켜기',
+      },
+      denied: {
+        status: '차단됨',
+        sentence: '휴대폰 설정에서 까치의 알림이 꺼져 있어서 알려 드릴 수 없어요',
+        action: '설정 열기',
+      },
+    },
+    deadlines: {
+      heading: '마감 알림 · 오전 9시',
+      leadDays: '알림 받을 날',
+      daysBefore_other: '{{count}}일 전',
+      onTheDay: '당일',
+      noLeadDays: '알림 받을 날을 하나 이상 골라 주세요',
+      scope: { title: '알림 대상', saved: '저장한 공지만', savedAndSubscribed: '저장한 공지와 구독 게시판' },
+    },
+    posts: {
+      off: '꺼짐',
+      bellCount_other: '게시판 {{count}}개',
+      keywordCount_other: '키워드 {{count}}개',
+      howItArrives:
+        '앱이 열려 있으면 바로 알려 드려요. 닫혀 있을 때는 휴대폰이 다음에 앱을 깨울 때 알려 드려서 늦을 수 있어요.',
+      quietHours: '밤 10시부터 아침 8시까지는 울리지 않고, 8시부터 모아서 알려 드려요.',
+    },
+    bells: {
+      heading: '구독 게시판',
+      none: '게시판을 구독하면 새 글 알림을 켤 수 있어요',
+      choose: '게시판 고르기',
+    },
+    keywords: {
+      heading: '키워드 · {{count}}/{{max}}',
+      field: '키워드',
+      example: '예: 교환학생',
+      add: '추가',
+      hint: '검색처럼 제목과 본문에서 찾아요',
+      remove: '‘{{keyword}}’ 지우기',
+      removed: '‘{{keyword}}’ 키워드를 지웠어요',
+      undo: '되돌리기',
+      scope: { subscribed: '내 게시판', all: '전체 게시판' },
+      problem: {
+        invalid: '글자나 숫자를 넣어 주세요',
+        repeated: '이미 추가한 키워드예요',
+        full: '키워드는 {{max}}개까지 추가할 수 있어요. 하나를 먼저 지워 주세요',
+        failed: '추가하지 못했어요. 연결을 확인하고 다시 시도해 주세요',
+      },
+    },
+  },
+  en: {
+    channel: { deadlines: 'Deadline alerts', posts: 'New-post alerts' },
+    ring: {
+      reminder: '{{dDay}} · Closes {{closing}}',
+      moved: 'Deadline changed to {{closing}}',
+      post: 'New post · {{board}}',
+      keyword: 'New post with “{{keyword}}” · {{board}}',
+    },
+    changeFailed: 'Your alert settings could not be changed',
+    loadFailed: 'Alert settings could not be loaded',
+    permission: {
+      undecided: {
+        status: 'not allowed yet',
+        sentence: 'Kkachi needs your permission to tell you of deadlines and new posts in time',
+        action: 'Turn on',
+      },
+      denied: {
+        status: 'blocked',
+        sentence: 'Alerts cannot ring, because Kkachi’s notifications are off in your phone’s settings',
+        action: 'Open settings',
+      },
+    },
+    deadlines: {
+      heading: 'Deadline alerts · 9:00 KST',
+      leadDays: 'Days to be reminded',
+      daysBefore_one: '{{count}} day before',
+      daysBefore_other: '{{count}} days before',
+      onTheDay: 'On the day',
+      noLeadDays: 'Choose at least one day to be reminded',
+      scope: { title: 'Alert scope', saved: 'Saved items only', savedAndSubscribed: 'Saved plus subscribed' },
+    },
+    posts: {
+      off: 'Off',
+      bellCount_one: '{{count}} board',
+      bellCount_other: '{{count}} boards',
+      keywordCount_one: '{{count}} keyword',
+      keywordCount_other: '{{count}} keywords',
+      howItArrives:
+        'While Kkachi is open, you hear at once. While it is closed, you hear when your phone next wakes it, which can take a while.',
+      quietHours: 'From 22:00 to 08:00 KST nothing rings. Those posts come together afterwards.',
+    },
+    bells: {
+      heading: 'Boards you follow',
+      none: 'Follow a board to turn its bell on',
+      choose: 'Choose boards',
+    },
+    keywords: {
+      heading: 'Keywords · {{count}}/{{max}}',
+      field: 'Keyword',
+      example: 'For example: 장학',
+      add: 'Add',
+      hint: 'Found in titles and bodies, as in Search',
+      remove: 'Remove “{{keyword}}”',
+      removed: 'Removed “{{keyword}}”',
+      undo: 'Undo',
+      scope: { subscribed: 'My boards', all: 'All boards' },
+      problem: {
+        invalid: 'A keyword needs a letter or a digit',
+        repeated: 'You already have this keyword',
+        full: 'You can have {{max}} keywords. Remove one first',
+        failed: 'This could not be added. Check your connection and try again',
+      },
+    },
+  },
+};

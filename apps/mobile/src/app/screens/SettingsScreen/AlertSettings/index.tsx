@@ -1,3 +1,13 @@
 import type { ReactNode } from 'react';
 
-export const AlertSettings = (): ReactNode => null;
+import { PermissionBanner } from '../../../components/PermissionBanner';
+import { DeadlineAlertsCard } from './DeadlineAlertsCard';
+import { NewPostAlertsCard } from './NewPostAlertsCard';
+
+export const AlertSettings = (): ReactNode => (
+  <>
+    <PermissionBanner channel="deadlines" />
+    <DeadlineAlertsCard />
+    <NewPostAlertsCard />
+  </>
+);
