@@ -4,13 +4,16 @@ import { parseEnv } from 'node:util';
 import { mapValues, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { providerSettingsShape } from './accounts/providerSettings';
+import { missingProviderSettings, providerSettingsShape } from './accounts/providerSettings';
 
 const oneOf = <const Words extends readonly string[]>(words: Words) =>
   z.preprocess((word: string) => word.toLowerCase(), z.enum(words, `must be one of ${words.join(', ')}`));
 
 const wholeNumber = (min: number, max: number) =>
-  z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
+  z.preprocess(
+    (digits: string) => digits.replace(/[,_](?=\d{3})/g, ''),
+    z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max),
+  );
 
 const proxy = z.union([z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
@@ -49,8 +52,8 @@ export type Environment = Record<string, string | undefined>;
 
 /** What each kind of work needs besides the database. */
 const NEEDS = {
-  api: ['PUBLIC_URL', 'CONTACT_EMAIL', ...Object.keys(providerSettingsShape)],
-  collector: ['PUBLIC_URL', 'CONTACT_EMAIL', 'BOARDS_FILE'],
+  api: (values: Environment) => ['PUBLIC_URL', 'CONTACT_EMAIL', ...missingProviderSettings(values)],
+  collector: () => ['PUBLIC_URL', 'CONTACT_EMAIL', 'BOARDS_FILE'],
 };
 export type Work = keyof typeof NEEDS;
 const WORK_OF_ROLE: Record<Settings['ROLE'], Work[]> = {
@@ -75,15 +78,15 @@ export const withEnvFile = (environment: Environment, file: string = '.env'): En
 export const readSettings = (environment: Environment, work?: Work[]): Settings => {
   const values = withoutBlanks(environment);
   const role = settingsShape.ROLE.safeParse(values.ROLE).data ?? 'both';
-  const needed = ['DATABASE_URL', ...(work ?? WORK_OF_ROLE[role]).flatMap((kind) => NEEDS[kind])];
+  const needed = ['DATABASE_URL', ...(work ?? WORK_OF_ROLE[role]).flatMap((kind) => NEEDS[kind](values))];
 
   const settings: Record<string, unknown> = {};
   const faults: string[] = [];
   for (const [name, schema] of Object.entries<z.ZodType>(settingsShape)) {
     const { data, error } = schema.safeParse(values[name]);
-    const fault = error && `${name}: ${values[name] ? error.issues[0]!.message : 'is not set'}`;
-    if (!fault) settings[name] = data;
-    else if (values[name] || needed.includes(name)) faults.push(fault);
+    const fault = `${name}: ${values[name] ? error?.issues[0]?.message : 'is not set'}`;
+    if (values[name] ? error : needed.includes(name)) faults.push(fault);
+    else if (!error) settings[name] = data;
     else {
       // Not needed, so only using it is an error.
       Object.defineProperty(settings, name, {

@@ -42,8 +42,8 @@ export const contractRouter = (context: Context, streams: EventStreams): Router 
   for (const key of routeKeys) {
     const route = contract[key];
     const handle = handlers[key];
-    if (!handle) continue;
-    const answer: RequestHandler = async (request, response) => {
+    const answer: RequestHandler = async (request, response, next) => {
+      if (!handle) return next();
       const reply = await handle({ ...parseRequest(key, request), ...response.locals.session });
       // A phone's HTTP cache would keep one account's data for the next to find.
       response.setHeader('cache-control', 'no-store');

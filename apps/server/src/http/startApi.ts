@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { parse } from 'node:querystring';
 import { promisify } from 'node:util';
 import { constants } from 'node:zlib';
 
@@ -24,22 +25,25 @@ const SIGN_IN_SHARE = 1 / 50;
 // Half the default's time, for a twentieth more bytes.
 const LIGHT_COMPRESSION = { level: 2, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } } };
 
+// Node's parser turns a bad escape into U+FFFD, and the search would quietly be for something else.
+const parseQuery = (query: string | null): object => {
+  decodeURIComponent(query ?? '');
+  return parse(query ?? '');
+};
+
 const createApp = (context: Context, streams: EventStreams): Express => {
   const { settings, logger, middleware } = context;
-  return (
-    express()
-      .set('trust proxy', settings.TRUSTED_PROXIES)
-      .use(logRequests(logger), ...middleware)
-      // Posters are public, and a page on any origin may show them.
-      .use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }))
-      .use(limitAddresses(settings.RATE_LIMIT_PER_ADDRESS))
-      .use('/auth', limitAddresses(Math.ceil(settings.RATE_LIMIT_PER_ADDRESS * SIGN_IN_SHARE)))
-      .use(compression(LIGHT_COMPRESSION), contractRouter(context, streams), imageRouter(context))
-      .use(() => {
-        throw new ApiError(404, 'not_found', 'There is no such route');
-      })
-      .use(answerError(logger))
-  );
+  return express()
+    .set('trust proxy', settings.TRUSTED_PROXIES)
+    .set('query parser', parseQuery)
+    .use(logRequests(logger), ...middleware, helmet())
+    .use(limitAddresses(settings.RATE_LIMIT_PER_ADDRESS))
+    .use('/auth', limitAddresses(Math.ceil(settings.RATE_LIMIT_PER_ADDRESS * SIGN_IN_SHARE)))
+    .use(compression(LIGHT_COMPRESSION), contractRouter(context, streams), imageRouter(context))
+    .use(() => {
+      throw new ApiError(404, 'not_found', 'There is no such route');
+    })
+    .use(answerError(logger));
 };
 
 /** Lets the requests under way finish, and takes no more. */

@@ -1,3 +1,4 @@
+import { accountJobs } from '../accounts/jobs';
 import { alertJobs } from '../alerts/jobs';
 import { collectorJobs } from '../collector/jobs';
 import type { Context } from '../context';
@@ -7,7 +8,7 @@ import { startLane } from './startLane';
 
 export const startWorker = async (
   context: Context,
-  features: FeatureJobs[] = [collectorJobs, alertJobs, ocrJobs],
+  features: FeatureJobs[] = [collectorJobs, alertJobs, ocrJobs, accountJobs],
 ): Promise<{ stop: () => Promise<void> }> => {
   const lanes: JobLane[] = [];
   const running: { stop: () => Promise<void> }[] = [];

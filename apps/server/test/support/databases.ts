@@ -18,5 +18,18 @@ export const queryAsAdmin = async (statement: string, values?: unknown[]) => {
 export const createScratchDatabase = async (options = '') => {
   const name = `kkachi_test_${randomBytes(6).toString('hex')}`;
   await queryAsAdmin(`create database ${name} ${options}`);
-  return { name, url: siblingDatabaseUrl(name), drop: () => queryAsAdmin(`drop database ${name} with (force)`) };
+  return {
+    name,
+    url: siblingDatabaseUrl(name),
+    drop: () => queryAsAdmin(`drop database ${name} with (force)`),
+    /** Cuts every connection and refuses new ones, as a restart does, until the answer is called. */
+    goDown: async () => {
+      await queryAsAdmin(`alter database ${name} allow_connections false`);
+      await queryAsAdmin(
+        'select pg_terminate_backend(pid, 30000) from pg_stat_activity where datname = $1 and usename = user',
+        [name],
+      );
+      return () => queryAsAdmin(`alter database ${name} allow_connections true`);
+    },
+  };
 };

@@ -36,8 +36,10 @@ export const clientFor = (url: string, token?: string) =>
   }, token);
 
 /** The real API on a database of its own, with a clock that stands still until it is moved. */
-export const startTestServer = async (options: { environment?: Environment; ports?: Partial<ServerPorts> } = {}) => {
-  const database = await createScratchDatabase();
+export const startTestServer = async (
+  options: { environment?: Environment; ports?: Partial<ServerPorts>; databaseOptions?: string } = {},
+) => {
+  const database = await createScratchDatabase(options.databaseOptions);
   let time = Date.parse('2027-03-10T12:00:00+09:00');
   const server = await startServer(
     readSettings({ ...testEnvironment, DATABASE_URL: database.url, ...options.environment }),
@@ -49,6 +51,7 @@ export const startTestServer = async (options: { environment?: Environment; port
   return {
     context,
     db: context.db,
+    database,
     url,
     visitor: clientFor(url),
     setTime: (instant: string | number | Date) => void (time = new Date(instant).getTime()),

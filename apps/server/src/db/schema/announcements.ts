@@ -88,6 +88,9 @@ export const announcements = pgTable(
       index('announcements_by_board_revision').on(table.boardId, table.revision),
       index('announcements_by_deadline').on(table.deadlineAt),
       index('announcements_by_repost').on(table.repostKey, table.postedAt, table.boardId, table.id),
+      index('announcements_with_unread_posters')
+        .on(table.id)
+        .where(sql`${table.posters} @> '[{"text": null}]'`),
       // A list of pending entries would be read from end to end by every search.
       index('announcements_search')
         .using('gin', table.searchGrams, table.topics, sql`(array[${table.boardId}])`, periodsOf(table.postedAt))

@@ -1,0 +1,47 @@
+import { sql } from 'drizzle-orm';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+
+import { requestRun } from '../../src/jobs/queue';
+import { startWorker } from '../../src/jobs/startWorker';
+import { eventually } from '../support/eventStream';
+import { startTestServer } from '../support/testServer';
+
+let server, worker;
+beforeEach(async () => void (server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } })));
+afterEach(() => worker.stop().finally(server.stop));
+
+const work = async (...lanes) => {
+  worker = await startWorker(server.context, [async () => lanes.map((tasks) => ({ tasks, concurrency: 1 }))]);
+};
+const queuedJobs = async () => (await server.db.execute(sql`select * from graphile_worker.jobs`)).rows;
+
+test('one lane never waits behind another', async () => {
+  const done = [];
+  const slow = () => eventually(() => expect(done).toEqual(['quick'])).then(() => done.push('slow'));
+  await work({ slow }, { quick: () => done.push('quick') });
+
+  await requestRun(server.db, 'slow');
+  await requestRun(server.db, 'quick');
+  await eventually(() => expect(done).toEqual(['quick', 'slow']));
+});
+
+test('a job that the database’s outage interrupted runs again once it is back', async () => {
+  let runs = 0;
+  const task = async () => {
+    if (++runs === 1) setTimeout(await server.database.goDown(), 3000);
+  };
+  await work({ task });
+
+  await requestRun(server.db, 'task');
+  await eventually(() => expect(runs).toBe(2));
+  await eventually(async () => expect(await queuedJobs()).toEqual([]));
+});
+
+test('a failed job’s record holds none of its query’s values', async () => {
+  await work({ task: () => server.db.execute(sql`select ${'secret'} from nowhere`) });
+
+  await requestRun(server.db, 'task');
+  await eventually(async () =>
+    expect(await queuedJobs()).toMatchObject([{ last_error: 'relation "nowhere" does not exist' }]),
+  );
+});

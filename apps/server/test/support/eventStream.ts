@@ -1,0 +1,28 @@
+import { onTestFinished, vi } from 'vitest';
+
+export const eventually = <Result>(check: () => Result) => vi.waitFor(check, { timeout: 30_000, interval: 20 });
+
+/** Opens `GET /events` for the length of the test, and answers once its first heartbeat has come. */
+export const openEventStream = async (url: string, token: string) => {
+  const abort = new AbortController();
+  onTestFinished(() => abort.abort());
+  const response = await fetch(`${url}/events`, {
+    headers: { authorization: `Bearer ${token}` },
+    signal: abort.signal,
+  });
+  const stream = {
+    headers: response.headers,
+    text: '',
+    ended: false,
+    hints: () => [...stream.text.matchAll(/(?<=\n\n)data: (.*)\n\n/g)].map(([, data]) => JSON.parse(data!)),
+  };
+  void response
+    .body!.pipeThrough(new TextDecoderStream())
+    .pipeTo(new WritableStream({ write: (text) => void (stream.text += text) }))
+    .then(
+      () => (stream.ended = true),
+      () => {},
+    );
+  await vi.waitUntil(() => stream.text, 30_000);
+  return stream;
+};
