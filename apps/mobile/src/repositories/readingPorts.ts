@@ -1,4 +1,4 @@
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, RefObject } from 'react';
 
 /** A failure that the student can put right. */
 export class AlbumRefusal extends Error {
@@ -28,7 +28,7 @@ export type Album = {
 export type WebPageHandle = { goBack: () => void };
 
 export type WebPageProps = {
-  ref: Ref<WebPageHandle>;
+  ref: RefObject<WebPageHandle | null>;
   url: string;
   label: string;
   /** From 0 to 1. */
