@@ -139,6 +139,7 @@ CREATE TABLE "board_checks" (
 	"board_id" text PRIMARY KEY NOT NULL,
 	"entry" jsonb NOT NULL,
 	"host" text NOT NULL,
+	"site" text NOT NULL,
 	"phase" real NOT NULL,
 	"due_at" timestamp (3) with time zone,
 	"horizon" date NOT NULL,
@@ -175,6 +176,10 @@ CREATE TABLE "sites" (
 	"name" text PRIMARY KEY NOT NULL,
 	"next_slot_at" timestamp (3) with time zone NOT NULL,
 	"paused_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "takedowns" (
+	"post_key" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "app_config" (

@@ -7,7 +7,8 @@ import { type Collector, withCollector } from './collector';
 import { checkBoard, type CheckResult, loadCheck } from './lists/checkBoard';
 import { readPost } from './posts/readPost';
 import { loadTrackedPost } from './posts/trackedPost';
-import { boardLock, createChoreRunner, dueReads, postLock } from './schedule/dueWork';
+import { createChoreRunner } from './schedule/choreRunner';
+import { boardLock, dueReads, postLock } from './schedule/dueWork';
 
 const READERS = 4;
 
@@ -22,16 +23,16 @@ export const checkList = (collector: Collector, boardId: string): Promise<CheckR
 /** Reads every post that is due, of one board or of all, and waits for those that a worker is reading. */
 export const readDuePosts = async (collector: Collector, boardId?: string, onRead?: () => void): Promise<void> => {
   const due = dueReads(boardId);
-  const runNext = createChoreRunner(collector, due);
+  const runNext = createChoreRunner(due);
   for (;;) {
     await Promise.all(
       range(READERS).map(async () => {
-        while (await runNext()) onRead?.();
+        while (await runNext(collector)) onRead?.();
       }),
     );
-    const [taken] = await due(collector, []);
+    const [taken] = await due(collector);
     if (!taken) return;
-    await collector.locks.holding(taken.lock, taken.run);
+    await collector.locks.holding(taken.lock, () => taken.run(collector));
   }
 };
 

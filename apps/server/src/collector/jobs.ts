@@ -1,49 +1,25 @@
-import { addAbortListener } from 'node:events';
-
-import type { Task } from 'graphile-worker';
-
 import { type FeatureJobs, requestRun } from '../jobs/queue';
-import { type Collector, createCollector } from './collector';
 import { describeError } from './fetcher/fetchErrors';
-import { createChoreRunner, dueChecks, type DueChores, dueReads } from './schedule/dueWork';
+import { choreLane } from './schedule/choreLane';
+import { dueChecks, dueReads } from './schedule/dueWork';
 import { planRereads, rereadRoundOf } from './schedule/planRereads';
 import { syncCatalogue } from './schedule/syncCatalogue';
 
-const CHECK_BOARD = 'checkBoard';
-const READ_POST = 'readPost';
+const CHECK_BOARDS = 'checkBoards';
+const READ_POSTS = 'readPosts';
 const PLAN_REREADS = 'planRereads';
-const SEATS = 12;
 
-/**
- * A job names no board or post: it takes whichever is most pressing. The queue keeps a killed worker's jobs locked
- * for hours, and this way nothing waits for them.
- */
-const choreTask = (collector: Collector, name: string, dueChores: DueChores): Task => {
-  const runNext = createChoreRunner(collector, dueChores);
-  const callAnother = (): Promise<void> => requestRun(collector.db, name);
-  return async (_payload, { abortSignal }) => {
-    const shutdown = addAbortListener(abortSignal, () => void collector.stop());
-    try {
-      if (await runNext(callAnother)) await callAnother();
-    } catch (error) {
-      // The chore stays due, so the queue need not retry this job.
-      if (!collector.stopped.aborted)
-        collector.logger.error({ task: name, error: describeError(error) }, 'a job failed');
-    } finally {
-      shutdown[Symbol.dispose]();
-    }
-  };
-};
-
+/** Lists and posts have a lane each, so that no check waits for a seat behind backfill. */
 export const collectorJobs: FeatureJobs = async (context) => {
   const { db, now, logger, fetchPolicy } = context;
   await syncCatalogue(context);
-  const collector = createCollector(context);
+  const lists = choreLane(context, CHECK_BOARDS, dueChecks);
+  const posts = choreLane(context, READ_POSTS, dueReads());
 
   let plannedRound: number | undefined;
   const queueDueWork = async (): Promise<void> => {
-    if ((await dueChecks(collector, [])).length > 0) await requestRun(db, CHECK_BOARD);
-    if ((await dueReads()(collector, [])).length > 0) await requestRun(db, READ_POST);
+    if ((await dueChecks(context)).length > 0) await requestRun(db, CHECK_BOARDS);
+    if ((await dueReads()(context)).length > 0) await requestRun(db, READ_POSTS);
     const round = rereadRoundOf(now());
     if (round !== plannedRound) await requestRun(db, PLAN_REREADS);
     plannedRound = round;
@@ -55,18 +31,15 @@ export const collectorJobs: FeatureJobs = async (context) => {
       .catch((error) => logger.warn({ error: describeError(error) }, 'could not look for due work'))
       .finally(() => (ticking = undefined));
   };
-  const timer = setInterval(tick, fetchPolicy.tickMs).unref();
+  const timer = setInterval(tick, fetchPolicy.tickMs);
   tick();
 
   const close = async (): Promise<void> => {
     clearInterval(timer);
-    await Promise.all([ticking, collector.stop()]);
+    await Promise.all([ticking, lists.close?.()]);
   };
   return [
-    { concurrency: SEATS, tasks: { [CHECK_BOARD]: choreTask(collector, CHECK_BOARD, dueChecks) }, close },
-    {
-      concurrency: SEATS,
-      tasks: { [READ_POST]: choreTask(collector, READ_POST, dueReads()), [PLAN_REREADS]: () => planRereads(context) },
-    },
+    { ...lists, close },
+    { ...posts, tasks: { ...posts.tasks, [PLAN_REREADS]: () => planRereads(context) } },
   ];
 };

@@ -1,7 +1,8 @@
 import { fetch, type Headers, type Response } from 'undici';
 
 import type { Context } from '../../context';
-import { HttpError, Refused } from './fetchErrors';
+import { later, MINUTE } from '../durations';
+import { HttpError, Refused, TimedOut } from './fetchErrors';
 import { createGuardedAgent } from './guardedAgent';
 import { createRobotsReader } from './robots';
 import { pauseSite, siteOf, takeSlot, type Urgency } from './siteSlots';
@@ -39,7 +40,7 @@ const locationOf = ({ headers }: Reply): string | undefined =>
 
 /** The collector's only way out to the web. Aborting `signal` ends every request. */
 export const createFetcher = (context: Context, signal: AbortSignal): Fetcher => {
-  const { fetchPolicy: policy, settings } = context;
+  const { fetchPolicy: policy, settings, now } = context;
   const userAgent = `${PRODUCT}/1.0 (+${settings.PUBLIC_URL}; ${settings.CONTACT_EMAIL})`;
   const agent = createGuardedAgent(policy);
   signal.addEventListener('abort', () => void agent.destroy());
@@ -60,7 +61,7 @@ export const createFetcher = (context: Context, signal: AbortSignal): Fetcher =>
       else await response.body?.cancel();
       return reply;
     } catch (error) {
-      if (timeout.aborted) throw new Error(`${url.href} took over ${timeoutMs / 1000} s`, { cause: error });
+      if (timeout.aborted) throw new TimedOut(`${url.href} took over ${timeoutMs / 1000} s`, { cause: error });
       // fetch says only "fetch failed", and keeps the reason in the cause.
       throw error instanceof TypeError && error.cause ? error.cause : error;
     }
@@ -89,13 +90,27 @@ export const createFetcher = (context: Context, signal: AbortSignal): Fetcher =>
     async (url) => (await follow(url, { kind: 'page', urgency: 'list' })).bytes,
   );
 
+  const obeyRobots = async (url: URL, urgency: Urgency): Promise<void> => {
+    const robots = await robotsOf(url.origin);
+    if (robots.isAllowed(url.href, PRODUCT) === false) throw new Refused(`robots.txt disallows ${url.href}`);
+    const gapMs = Math.min(robots.getCrawlDelay(PRODUCT) ?? 0, MAX_CRAWL_DELAY_SECONDS) * 1000;
+    if (gapMs > 0) await takeSlot(context, { site: url.origin, gapMs, urgency, signal });
+  };
+
+  // One post can hold dozens of files from a host that hangs, and each would hold a seat for a whole time-out.
+  const restingUntil = new Map<string, Date>();
+
   return {
-    get: (address, request) =>
-      follow(address, request, async (url) => {
-        const robots = await robotsOf(url.origin);
-        if (robots.isAllowed(url.href, PRODUCT) === false) throw new Refused(`robots.txt disallows ${url.href}`);
-        const gapMs = Math.min(robots.getCrawlDelay(PRODUCT) ?? 0, MAX_CRAWL_DELAY_SECONDS) * 1000;
-        if (gapMs > 0) await takeSlot(context, { site: url.origin, gapMs, urgency: request.urgency, signal });
-      }),
+    get: async (address, request) => {
+      const { origin } = new URL(address);
+      const until = request.kind !== 'page' && restingUntil.get(origin);
+      if (until && until > now()) throw new TimedOut(`${origin} did not answer a moment ago`);
+      try {
+        return await follow(address, request, (url) => obeyRobots(url, request.urgency));
+      } catch (error) {
+        if (error instanceof TimedOut) restingUntil.set(origin, later(now(), MINUTE));
+        throw error;
+      }
+    },
   };
 };

@@ -1,3 +1,5 @@
+import { withoutQuery } from '../../db/failures';
+
 export class HttpError extends Error {
   constructor(
     readonly status: number,
@@ -16,6 +18,8 @@ export class SitePaused extends Error {
   }
 }
 
+export class TimedOut extends Error {}
+
 /** Stopped by one of our own guards. Asking again would change nothing. */
 export class Refused extends Error {}
 
@@ -26,7 +30,8 @@ export const isDeclined = (error: unknown): boolean =>
   error instanceof HttpError && error.status < 500 && error.status !== 408;
 
 /** One line for the operator. */
-export const describeError = (error: unknown): string => {
+export const describeError = (failure: unknown): string => {
+  const error = withoutQuery(failure);
   if (error instanceof AggregateError) return describeError(error.errors[0]);
   const message = error instanceof Error ? error.message : String(error);
   return message.replace(/[\s\p{Control}]+/gu, ' ').slice(0, 300);

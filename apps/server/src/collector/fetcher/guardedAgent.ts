@@ -16,7 +16,7 @@ export const createGuardedAgent = (policy: FetchPolicy): Agent => {
       const barred = addresses.find((address) => !policy.allowsAddress(address));
       return barred ? callback(refusal(barred), []) : callback(null, answer, family);
     });
-  const connect = buildConnector({ lookup, rejectUnauthorized: true });
+  const connect = buildConnector({ lookup, rejectUnauthorized: true, timeout: policy.imageTimeoutMs });
 
   return new Agent({
     // A literal address is never looked up.

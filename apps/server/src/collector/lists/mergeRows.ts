@@ -1,57 +1,33 @@
-import { and, eq, inArray, max, or } from 'drizzle-orm';
+import { daysBetween, kstDay } from '@kkachi/rules';
+import { eq } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import type { Queryable } from '../../db/database';
 import { announcements } from '../../db/schema/announcements';
-import { type BoardCheck, postReads } from '../../db/schema/collector';
+import { type BoardCheck, type PostRead, postReads } from '../../db/schema/collector';
 import { changeAnnouncements } from '../../feed/changeAnnouncements';
 import type { Collector } from '../collector';
 import type { ListedPost } from '../engines/engine';
 import { deriveColumns } from '../extraction/deriveColumns';
 import { fingerprint } from '../fingerprint';
-import type { Place, Placer } from './placement';
+import { takenDownAmong } from '../operating/takedowns';
+import { findStored, type Stored } from './findStored';
+import { hasOrdinaryRow, type Place, type Placer } from './placement';
 
 // A feed can list thousands of posts, and a statement takes 65,535 parameters.
 const ROWS_PER_INSERT = 500;
+const NEWS_DAYS = 7;
 
-type Stored = Place & {
-  id: number;
-  sourceId: string;
-  sourceUrl: string;
-  pinned: boolean;
-  rowFingerprint: string | null;
-};
 type Arrival = Place & { post: ListedPost; backfilled: boolean };
 
 /** Asks for a post's page to be read, because its row is new or has changed. */
-const readRequest = ({ title, url, content }: ListedPost, now: Date) => ({
+const readRequest = ({ title, url, content }: ListedPost, now: Date): Partial<PostRead> => ({
   rowFingerprint: fingerprint([title, url, content]),
   listedContent: content ?? null,
   dueAt: now,
   routine: false,
   validators: {},
 });
-
-/** The stored announcements of these posts, by the id under which the board lists them now. */
-const findStored = async (tx: Queryable, check: BoardCheck, posts: ListedPost[]): Promise<Map<string, Stored>> => {
-  const { id, sourceId, sourceUrl, pinned, postedAt, tieKey } = announcements;
-  const rows = await tx
-    .select({ id, sourceId, sourceUrl, pinned, postedAt, tieKey, rowFingerprint: postReads.rowFingerprint })
-    .from(announcements)
-    .leftJoin(postReads, eq(postReads.announcementId, id))
-    .where(
-      and(
-        eq(announcements.boardId, check.boardId),
-        or(
-          inArray(
-            sourceId,
-            posts.map((post) => post.sourceId),
-          ),
-        ),
-      ),
-    );
-  return new Map(rows.map((row) => [row.sourceId, row]));
-};
 
 const updateStored = async (tx: Queryable, stored: Stored, post: ListedPost, now: Date): Promise<void> => {
   const { sourceId, url: sourceUrl, pinned } = post;
@@ -65,6 +41,10 @@ const updateStored = async (tx: Queryable, stored: Stored, post: ListedPost, now
 };
 
 const insertArrivals = async (tx: Queryable, { entry }: BoardCheck, arrivals: Arrival[], now: Date): Promise<void> => {
+  const takenDown = await takenDownAmong(
+    tx,
+    arrivals.map(({ post }) => post.url),
+  );
   const rows = arrivals.map(({ post, postedAt, tieKey, backfilled }) => {
     const content = { title: post.title, body: post.content?.body ?? '', bodyPending: true, posters: [], postedAt };
     return {
@@ -77,12 +57,13 @@ const insertArrivals = async (tx: Queryable, { entry }: BoardCheck, arrivals: Ar
       postedTimeKnown: post.postedAt !== undefined,
       tieKey,
       backfilled,
+      hidden: takenDown.includes(post.url),
       firstSeenAt: now,
       updatedAt: postedAt,
     };
   });
   const ids = await tx.insert(announcements).values(rows).returning({ announcementId: announcements.id });
-  await tx.insert(postReads).values(arrivals.map(({ post }, index) => ({ ...ids[index]!, ...readRequest(post, now) })));
+  await tx.insert(postReads).values(arrivals.map(({ post }, index) => ({ ...readRequest(post, now), ...ids[index]! })));
 };
 
 /** Stores one list page in one transaction, and answers with how many of its posts were new. */
@@ -95,20 +76,22 @@ export const mergeRows = (
   changeAnnouncements(collector.db, async (tx) => {
     const now = collector.now();
     const stored = await findStored(tx, check, posts);
-    const [highest] = await tx
-      .select({ key: max(announcements.tieKey) })
+    const keys = await tx
+      .select({ key: announcements.tieKey })
       .from(announcements)
       .where(eq(announcements.boardId, check.boardId));
-    const places = placer({ posts, stored, highestKey: highest?.key ?? 0, now });
+    const places = placer({ posts, stored, keysInUse: keys.map(({ key }) => key), now });
 
-    // While a first collection is unfinished, only what has since appeared on top of its rows is news.
-    const firstStored = posts.findIndex((post) => !post.pinned && stored.has(post.sourceId));
+    // Until a walk has finished at this address, only what has lately appeared on top of stored rows is news.
+    const firstStored = posts.findIndex((post) => hasOrdinaryRow(post) && stored.get(post.sourceId)?.pinned === false);
+    const isNews = ({ postedOn }: ListedPost, index: number): boolean =>
+      check.marker ? postedOn >= check.horizon : index < firstStored && daysBetween(postedOn, kstDay(now)) <= NEWS_DAYS;
+
     const arrivals: Arrival[] = [];
     for (const [index, post] of posts.entries()) {
       const row = stored.get(post.sourceId);
-      const backfilled = post.postedOn < check.horizon || (check.marker === null && index > firstStored);
       if (row) await updateStored(tx, row, post, now);
-      else arrivals.unshift({ ...places[index]!, post, backfilled });
+      else arrivals.unshift({ ...places[index]!, post, backfilled: !isNews(post, index) });
     }
     for (const batch of chunk(arrivals, ROWS_PER_INSERT)) await insertArrivals(tx, check, batch, now);
     return arrivals.length;

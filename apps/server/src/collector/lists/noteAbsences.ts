@@ -5,6 +5,7 @@ import { postReads } from '../../db/schema/collector';
 import { changeAnnouncements } from '../../feed/changeAnnouncements';
 import type { Collector } from '../collector';
 import type { ListedPost } from '../engines/engine';
+import { hasOrdinaryRow } from './placement';
 
 /**
  * Deals with the posts that a whole walk should have passed and did not. They lose their pins, and their own pages
@@ -21,7 +22,7 @@ export const noteAbsences = ({ db, now }: Collector, boardId: string, listed: Li
         listed.map((post) => post.sourceId),
       ),
     );
-    const last = listed.findLast((post) => !post.pinned);
+    const last = listed.findLast(hasOrdinaryRow);
     const lastPlace =
       last &&
       tx

@@ -1,5 +1,4 @@
 import { endOfKstDay, type KstDay, kstDay } from '@kkachi/rules';
-import { takeWhile } from 'es-toolkit';
 
 import type { AnnouncementRow } from '../../db/schema/announcements';
 import type { ListedPost } from '../engines/engine';
@@ -11,13 +10,16 @@ export type Place = Pick<AnnouncementRow, 'postedAt' | 'tieKey'>;
 const BLOCK = 2 ** 26;
 const STEP = 2 ** 12;
 
+/** A row in the pinned block says nothing of where its post stands among the others. */
+export const hasOrdinaryRow = (post: ListedPost): boolean => post.ordinaryPlace !== undefined;
+
 const isBelow = (a: Place, b: Place): boolean => (+a.postedAt - +b.postedAt || a.tieKey - b.tieKey) < 0;
 
 /** Its stated time, or else the present clamped into its day. No date puts a post in the future. */
 const postedAtOf = (post: ListedPost, now: Date): Date =>
   new Date(Math.min(+(post.postedAt ?? endOfKstDay(post.postedOn)), +now));
 
-type Page = { posts: ListedPost[]; stored: Map<string, Place>; highestKey: number; now: Date };
+type Page = { posts: ListedPost[]; stored: Map<string, Place>; keysInUse: number[]; now: Date };
 export type Placer = (page: Page) => Place[];
 
 /**
@@ -27,17 +29,16 @@ export type Placer = (page: Page) => Place[];
 export const createPlacer = (): Placer => {
   const lowestOfDay = new Map<KstDay, Place>();
 
-  return ({ posts, stored, highestKey, now }) => {
-    const top = (Math.ceil(highestKey / BLOCK) + 1) * BLOCK;
-    // Standing in the pinned block says nothing of a post's place among the others.
-    const pinnedBlock = takeWhile(posts, ({ pinned }) => pinned).length;
+  return ({ posts, stored, keysInUse, now }) => {
+    const keyUnder = (limit: number): number =>
+      keysInUse.reduce((best, key) => (key < limit ? Math.max(best, key) : best), 0);
+    const top = (Math.ceil(keyUnder(Infinity) / BLOCK) + 1) * BLOCK;
 
     const placeNew = (post: ListedPost, index: number): Place => {
       const postedAt = postedAtOf(post, now);
-      const above = index >= pinnedBlock && lowestOfDay.get(kstDay(postedAt));
+      const above = hasOrdinaryRow(post) && lowestOfDay.get(kstDay(postedAt));
       if (!above) return { postedAt, tieKey: top - index * STEP };
-      const keysBelow = [...stored.values()].map(({ tieKey }) => tieKey).filter((key) => key < above.tieKey);
-      const halfway = Math.floor((above.tieKey + Math.max(0, ...keysBelow)) / 2);
+      const halfway = Math.floor((above.tieKey + keyUnder(above.tieKey)) / 2);
       return { postedAt: post.postedAt ? postedAt : above.postedAt, tieKey: Math.max(above.tieKey - STEP, halfway) };
     };
 
@@ -45,7 +46,7 @@ export const createPlacer = (): Placer => {
       const place = stored.get(post.sourceId) ?? placeNew(post, index);
       const day = kstDay(place.postedAt);
       const lowest = lowestOfDay.get(day);
-      if (index >= pinnedBlock && (!lowest || isBelow(place, lowest))) lowestOfDay.set(day, place);
+      if (hasOrdinaryRow(post) && (!lowest || isBelow(place, lowest))) lowestOfDay.set(day, place);
       return place;
     });
   };

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy, sortBy } from 'es-toolkit';
 
 import type { BoardCheck, Marker } from '../../db/schema/collector';
 import type { Collector } from '../collector';
@@ -7,6 +7,7 @@ import type { ListedPost } from '../engines/engine';
 import { describeError, isNotFound } from '../fetcher/fetchErrors';
 import { type FetchedPage, fetchPage } from '../fetcher/fetchPage';
 import { fingerprint } from '../fingerprint';
+import { hasOrdinaryRow } from './placement';
 
 const MAX_PAGES = 500;
 
@@ -46,7 +47,7 @@ export const walkBoard = async (
     }
     if (!page) return null;
 
-    const rows = engine.readList(page);
+    const rows = sortBy(engine.readList(page), [({ ordinaryPlace }) => ordinaryPlace ?? -1]);
     if (first) {
       next.firstPage = { fingerprint: fingerprint(rows), validators: page.validators };
       if (next.firstPage.fingerprint === marker?.firstPage?.fingerprint) return null;
@@ -62,7 +63,7 @@ export const walkBoard = async (
         .filter((row) => first || row.pinned || row.postedOn >= horizon),
     );
 
-    const ordinary = rows.filter((row) => !row.pinned);
+    const ordinary = rows.filter(hasOrdinaryRow);
     const last = ordinary.at(-1);
     if (!last) continue;
     if (next.rows.length === 0) {

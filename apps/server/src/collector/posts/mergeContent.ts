@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { isEqual } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 
 import type { Queryable } from '../../db/database';
 import { type AnnouncementRow, announcements } from '../../db/schema/announcements';
@@ -22,10 +22,10 @@ export const mergeContent = async (tx: Queryable, { row, entry }: TrackedPost, r
     title: reading.title || stored.title,
     body: reading.body ?? stored.body,
     attachments: reading.attachments ?? stored.attachments,
-    posters: (reading.posters ?? stored.posters).map((poster) => ({
-      ...poster,
-      text: stored.posters.find(({ imageId }) => imageId === poster.imageId)?.text ?? poster.text,
-    })),
+    posters: (reading.posters ?? stored.posters).map((poster) => {
+      const known = stored.posters.find(({ imageId }) => imageId === poster.imageId);
+      return { ...poster, ...(known && pick(known, ['text', 'confirmedDay'])) };
+    }),
     bodyPending: false,
     sourceGone: false,
   };

@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, gt, inArray, isNotNull, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, gt, inArray, isNotNull, isNull, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { announcements } from '../../db/schema/announcements';
@@ -35,7 +35,7 @@ export const planRereads = ({ db, now }: Context): Promise<void> =>
     const { triedAt } = postReads;
     const rested = or(
       sql`${triedAt} + greatest((${triedAt} - ${announcements.postedAt}) / 2, '1 hour') <= ${at.toISOString()}`,
-      and(lt(triedAt, later(at, -DAY / 2)), or(open, saved(gt(savedItems.savedAt, later(at, -RECENTLY_SAVED))))),
+      and(lte(triedAt, later(at, -DAY / 2)), or(open, saved(gt(savedItems.savedAt, later(at, -RECENTLY_SAVED))))),
     );
     const healthyBoard = and(isNotNull(boardChecks.dueAt), isNull(boardChecks.error), isNotNull(boardChecks.marker));
 
@@ -45,7 +45,7 @@ export const planRereads = ({ db, now }: Context): Promise<void> =>
       .innerJoin(announcements, eq(announcements.id, postReads.announcementId))
       .innerJoin(boardChecks, eq(boardChecks.boardId, announcements.boardId))
       .where(and(isNull(postReads.dueAt), eq(announcements.hidden, false), healthyBoard, rested))
-      .orderBy(desc(or(open, saved())!), desc(announcements.postedAt))
+      .orderBy(desc(or(open, saved())!), desc(announcements.postedAt), desc(announcements.tieKey))
       .limit((DAILY_BUDGET * ROUND) / DAY);
     await tx.update(postReads).set({ dueAt: at, routine: true }).where(inArray(postReads.announcementId, chosen));
   });

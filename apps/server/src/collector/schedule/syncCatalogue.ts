@@ -1,8 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
-
-import { addDays, kstDay } from '@kkachi/rules';
+import { addDays, type KstDay, kstDay } from '@kkachi/rules';
 import { eq, inArray, notInArray, sql } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { isEqual, omit, pick } from 'es-toolkit';
 
 import type { Context } from '../../context';
 import type { Queryable } from '../../db/database';
@@ -11,19 +9,27 @@ import { boards } from '../../db/schema/boards';
 import { type BoardCheck, boardChecks, postReads } from '../../db/schema/collector';
 import type { CatalogueEntry } from '../catalogue/catalogueSchema';
 import { loadCatalogue } from '../catalogue/loadCatalogue';
+import { siteOf } from '../fetcher/siteSlots';
 
 const BACKFILL_DAYS = 60;
 
-export const firstHorizon = (now: Date): string => addDays(kstDay(now), -BACKFILL_DAYS);
+export const firstHorizon = (now: Date): KstDay => addDays(kstDay(now), -BACKFILL_DAYS);
 
-export const loadEntries = async ({ settings }: Context): Promise<CatalogueEntry[]> => {
-  if (!settings.BOARDS_FILE) throw new Error('Set BOARDS_FILE to the path of the catalogue to collect.');
-  return (await loadCatalogue(settings.BOARDS_FILE)).boards;
-};
+const LABELS = [
+  'id',
+  'name',
+  'nameEn',
+  'parentName',
+  'parentNameEn',
+  'category',
+  'active',
+  'suggested',
+  'graduate',
+] as const;
 
-/** What decides how a board is read, as it comes back from the database. */
-const sourceOf = (entry: CatalogueEntry): unknown =>
-  JSON.parse(JSON.stringify([entry.engine, entry.sourceUrl, 'selectors' in entry && entry.selectors]));
+/** Whether the two entries are read from different addresses, or in different ways. */
+export const hasMoved = (stored: CatalogueEntry, entry: CatalogueEntry): boolean =>
+  !isEqual(omit(stored, LABELS), JSON.parse(JSON.stringify(omit(entry, LABELS))));
 
 const saveBoard = async (tx: Queryable, entry: CatalogueEntry, position: number, now: Date): Promise<void> => {
   const board = {
@@ -42,11 +48,13 @@ const saveBoard = async (tx: Queryable, entry: CatalogueEntry, position: number,
 type Planned = { entry: CatalogueEntry; phase: number; before: BoardCheck | undefined; now: Date };
 
 const saveCheck = async (tx: Queryable, { entry, phase, before, now }: Planned): Promise<void> => {
-  const moved = before !== undefined && !isDeepStrictEqual(sourceOf(before.entry), sourceOf(entry));
+  const moved = before !== undefined && hasMoved(before.entry, entry);
+  const url = new URL(entry.sourceUrl);
   const check = {
     entry,
     phase,
-    host: new URL(entry.sourceUrl).host,
+    host: url.host,
+    site: siteOf(url),
     ...((moved || !before?.dueAt) && { dueAt: now }),
     ...(moved && { marker: null, failures: 0 }),
     ...(!entry.active && { dueAt: null, failures: 0, error: null }),
@@ -57,17 +65,17 @@ const saveCheck = async (tx: Queryable, { entry, phase, before, now }: Planned):
     .onConflictDoUpdate({ target: boardChecks.boardId, set: check });
   if (!moved) return;
 
-  // The same post reads a little differently at a new address, which is no edit.
+  // Each post is read again as the walk reaches it. That it reads a little differently there is no edit.
   const posts = tx.select({ id: announcements.id }).from(announcements).where(eq(announcements.boardId, entry.id));
   await tx
     .update(postReads)
-    .set({ contentFingerprint: null, validators: {} })
+    .set({ rowFingerprint: null, contentFingerprint: null, validators: {} })
     .where(inArray(postReads.announcementId, posts));
 };
 
 /** Makes the database's boards those of the catalogue. One that has left it becomes inactive and keeps its posts. */
 export const syncCatalogue = async (context: Context): Promise<void> => {
-  const entries = await loadEntries(context);
+  const { boards: entries } = await loadCatalogue(context.settings.BOARDS_FILE);
   const now = context.now();
   await context.db.transaction(async (tx) => {
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext('catalogue'))`);

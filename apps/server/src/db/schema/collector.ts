@@ -26,6 +26,7 @@ export const boardChecks = pgTable('board_checks', {
     .references(() => boards.id),
   entry: jsonb().$type<CatalogueEntry>().notNull(),
   host: text().notNull(),
+  site: text().notNull(),
   /** Where its slot falls in each round of checks, from 0 to 1. */
   phase: real().notNull(),
   /** Null while the board is inactive. */
@@ -81,3 +82,6 @@ export const robotsFiles = pgTable('robots_files', {
 
 /** The latest round whose share of the daily re-read budget has been handed out. */
 export const rereadRounds = pgTable('reread_rounds', { startedAt: instant().primaryKey() });
+
+/** Posts that the operator took down, so that they stay down on whichever board lists them next. */
+export const takedowns = pgTable('takedowns', { postKey: text().primaryKey() });

@@ -12,14 +12,16 @@ import { checkBoardNow, readPostNow } from '../../../src/collector/collectNow';
 import { withCollector } from '../../../src/collector/collector';
 import type { FetchPolicy } from '../../../src/collector/fetcher/fetchPolicy';
 import { collectorJobs } from '../../../src/collector/jobs';
-import { createChoreRunner, dueChecks, dueReads } from '../../../src/collector/schedule/dueWork';
+import { createChoreRunner } from '../../../src/collector/schedule/choreRunner';
+import { dueChecks, dueReads } from '../../../src/collector/schedule/dueWork';
 import { planRereads } from '../../../src/collector/schedule/planRereads';
 import { syncCatalogue } from '../../../src/collector/schedule/syncCatalogue';
 import { announcements } from '../../../src/db/schema/announcements';
 import { startWorker } from '../../../src/jobs/startWorker';
 import { startTestServer } from '../../support/testServer';
 import type { SitePost } from './k2webPages';
-import { namedHostsPolicy, startLocalSite } from './localSite';
+import { startLocalSite } from './localSite';
+import { namedHostsPolicy } from './namedHostsPolicy';
 
 /** The test server's clock starts at noon of this day in Korea. */
 export const TODAY = '2027-03-10';
@@ -63,7 +65,8 @@ export const setUp = async (boards: Record<number, SitePost[]>, policy: Partial<
   const writeCatalogue = (entries: object[]) =>
     writeFile(BOARDS_FILE, stringify({ university: { name: '시험대학교' }, boards: entries }));
   const useCatalogue = (entries: object[]) => writeCatalogue(entries).then(() => syncCatalogue(context));
-  await useCatalogue(Object.keys(boards).map((board) => site.entry(Number(board))));
+  const entries = Object.keys(boards).map((board) => site.entry(Number(board)));
+  if (entries.length > 0) await useCatalogue(entries);
 
   const { boardId, postedAt, tieKey, id } = announcements;
   /** In the feed's order. */
@@ -87,8 +90,8 @@ export const setUp = async (boards: Record<number, SitePost[]>, policy: Partial<
       withCollector(context, async (collector) => {
         await planRereads(context);
         for (const due of [dueChecks, dueReads()]) {
-          const runNext = createChoreRunner(collector, due);
-          while (await runNext());
+          const runNext = createChoreRunner(due);
+          while (await runNext(collector));
         }
       }),
   };

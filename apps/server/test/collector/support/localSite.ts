@@ -4,15 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 import express, { type Request, type Response } from 'express';
 
-import type { FetchPolicy } from '../../../src/collector/fetcher/fetchPolicy';
-import { loopbackPolicy } from '../../support/loopbackPolicy';
 import { detailPage, listPage, type SitePost } from './k2webPages';
-
-/** Finds every host name on this machine, so that one local server can play a site of many hosts. */
-export const namedHostsPolicy: FetchPolicy = {
-  ...loopbackPolicy,
-  lookup: (_hostname, _options, callback) => callback(null, [{ address: '127.0.0.1', family: 4 }]),
-};
 
 /** `usual` is the page that the site would have sent. */
 type Misbehaviour = (response: Response, request: Request, usual: () => string) => unknown;
