@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Provider } from '@kkachi/api';
+import { SYSTEM_KEY } from '@kkachi/dev/browser/phone/storageKeys.ts';
 import { createCampus } from '@kkachi/dev/campus/campus.ts';
 import { signIn, type Student } from '@kkachi/dev/stack/signIn.ts';
 import { type DevStack, startDevStack } from '@kkachi/dev/stack/startDevStack.ts';
@@ -71,6 +72,11 @@ export const test = base.extend<Fixtures>({
     }),
 
   baseURL: ({ stack }, use) => use(stack.devUrl),
+  // While it is undecided, the app puts up a toast that asks for it.
+  storageState: ({ stack }, use) => {
+    const system = { name: SYSTEM_KEY, value: JSON.stringify({ state: { notifications: 'granted' } }) };
+    return use({ cookies: [], origins: [{ origin: stack.devUrl, localStorage: [system] }] });
+  },
   userAgent: ({}, use) => use(uniqueUserAgent()),
   consoleWatch: async ({}, use) => {
     const watch = createConsoleWatch();
