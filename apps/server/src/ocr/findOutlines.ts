@@ -1,3 +1,5 @@
+import { median, range } from 'es-toolkit';
+
 /** Three bytes a pixel. */
 export type Picture = { pixels: Uint8Array; width: number; height: number };
 
@@ -7,15 +9,24 @@ export type Box = { left: number; top: number; right: number; bottom: number };
 export type Outline = Box & { size: number; hollow: boolean };
 
 const UNVISITED_EDGE = -1;
+const GRAIN_SAMPLE_STEP = 997;
+const GRAIN_MARGIN = 1.5;
 
 const markEdges = ({ pixels, width, height }: Picture, contrast: number): Int32Array => {
-  const marks = new Int32Array(width * height);
   const row = width * 3;
+  const squaredSlope = (at: number): number => {
+    const across = pixels[at + 3]! - pixels[at - 3]!;
+    const down = pixels[at + row]! - pixels[at - row]!;
+    return across * across + down * down;
+  };
+  // Most of a poster is plain ground, so the usual slope is its grain.
+  const grain = Math.sqrt(median(range(row, pixels.length - row, GRAIN_SAMPLE_STEP).map(squaredSlope)));
+  const threshold = (contrast + GRAIN_MARGIN * grain) ** 2;
+
+  const marks = new Int32Array(width * height);
   for (let y = 1; y < height - 1; y++) {
     for (let at = y * row + 3; at < (y + 1) * row - 3; at++) {
-      const across = pixels[at + 3]! - pixels[at - 3]!;
-      const down = pixels[at + row]! - pixels[at - row]!;
-      if (across * across + down * down > contrast * contrast) marks[Math.floor(at / 3)] = UNVISITED_EDGE;
+      if (squaredSlope(at) > threshold) marks[Math.floor(at / 3)] = UNVISITED_EDGE;
     }
   }
   return marks;

@@ -10,7 +10,7 @@ const MAX_INPUT_PIXELS = 100_000_000;
 const BODY_TYPE_HEIGHT = 60;
 const SMALLER = 0.68;
 // Faint edges find pale letters, and bold ones free letters from the ornaments that they touch.
-const EDGE_CONTRAST = { faint: 34, bold: 58 };
+const EDGE_CONTRAST = { faint: 28, bold: 52 };
 
 const toPage = (image: Sharp): Promise<Buffer> =>
   image.toColourspace('b-w').removeAlpha().png({ compressionLevel: 1 }).toBuffer();

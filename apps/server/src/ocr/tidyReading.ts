@@ -4,7 +4,7 @@ export type RecognisedLine = { text: string; confidence: number };
 
 const MIN_CONFIDENCE = 45;
 const HAS_A_WORD = /[가-힣] ?[가-힣]|\d[./월] ?\d|\d{3}/;
-const STRAY_MARKS = /(?<=^| )[ㄱ-ㅣㆍ|_.,'"`=^、]+(?= |$)/g;
+const STRAY_MARKS = /(?<=^| )[ㄱ-ㅣㆍ|.,'"`=^、]+(?= |$)/g;
 const LABEL_BEFORE_A_DATE = /([가-힣]{2}) ?([가-힣]{2})(?=[\s:]{0,4}[~\d])/g;
 const DEADLINE_LABELS = ['신청', '접수', '모집', '지원', '제출', '공모', '응모', '등록'].flatMap((act) =>
   ['기간', '기한', '마감'].map((span) => act + span),
@@ -31,12 +31,13 @@ export const tidyReading = (lines: RecognisedLine[]): string =>
       .filter((line) => line.confidence >= MIN_CONFIDENCE && HAS_A_WORD.test(line.text))
       .map(({ text }) =>
         text
-          .replace(/\s+/g, ' ')
+          .replace(/[\s_]+/g, ' ')
           .replace(/(?<!\d)7[|ㅣ]/g, '기')
           .replace(STRAY_MARKS, '')
           .replace(/ +/g, ' ')
           .trim(),
       )
       .join('\n')
+      .replace(/(?<=\)|:\d\d|\d[일시]) ?가지/g, '까지')
       .replace(LABEL_BEFORE_A_DATE, mendLabel),
   );

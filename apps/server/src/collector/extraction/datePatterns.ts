@@ -5,9 +5,10 @@ import type { WrittenDate } from './calendar';
 const MONTH_NAMES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const WEEKDAY_NAMES = ['일日sun', '월月mon', '화火tue', '수水wed', '목木thu', '금金fri', '토土sat'];
 
-const MONTH = '(?:1[0-2]|0?[1-9])';
-const DAY = String.raw`(?:3[01]|[12]\d|0?[1-9])(?!\d)`;
-const YEAR = String.raw`(?:20\d\d|'?[0-3]\d)`;
+// An edit in the middle of a number leaves a space there, as in `3. 1 9(금)`.
+const MONTH = '(?:1 ?[0-2]|(?:0 ?)?[1-9])';
+const DAY = String.raw`(?:3[01]|[12]\d|[0-3] \d(?=일|\.?\()|0?[1-9])(?!\d)`;
+const YEAR = String.raw`(?:2 ?0 ?\d ?\d|'?[0-3]\d(?![./]\d\d?-))`;
 const ORDINAL = '(?:st|nd|rd|th)?';
 const MONTH_NAME =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)(?![a-z])';
@@ -19,9 +20,12 @@ const DATE_FORMS = [
   String.raw`(?<month2>${MONTH})(?:월\.?(?<day2>${DAY})(?:일|(?=\.?[(~]|까지))|[./](?<day3>${DAY})${NOT_A_QUANTITY}(?:일(?!요일))?)`,
   String.raw`(?:(?<weekday1>${WEEKDAY_NAME})[., ]{1,2})?(?:(?<name1>${MONTH_NAME})[. ]?(?<day4>${DAY})${ORDINAL}|(?<day5>${DAY})${ORDINAL} (?:of )?(?<name2>${MONTH_NAME}))(?:[., ]{1,2}(?<year2>20\d\d))?`,
 ];
-const WEEKDAY = String.raw`\.?(?:,?[(\[](?<weekday2>[일월화수목금토日月火水木金土]|${WEEKDAY_NAME})(?:요일)?\.?(?:[)\]]|[,/]|(?=\d))|\([^()\d]{0,2}\)(?<!(?:마감|연장)\))|(?<weekday3>[일월화수목금토])(?:요일|(?=까지|오[전후]|[^가-힣]|$)))?\.?`;
+const WEEKDAY = String.raw`\.?(?:,?[(\[](?<weekday2>[일월화수목금토日月火水木金土]|${WEEKDAY_NAME})(?:요일)?\.?(?:(?:[,/][가-힣]{1,6})?[)\]]|[,/]|(?=\d))|\([^()\d]{0,2}\)(?<!(?:마감|연장)\))|(?<weekday3>[일월화수목금토])(?:요일|(?=까지|오[전후]|[^가-힣]|$)))?\.?`;
 
-export const ANY_DATE = new RegExp(String.raw`(?<![\da-z])(?:${DATE_FORMS.join('|')})${WEEKDAY}`, 'g');
+// With no month, only a weekday or `까지` shows that a word is a date.
+const NEAR_DATE = String.raw`(?<![월./~-])(?<day7>${DAY})일(?=\([일월화수목금토])|(?<relative>오늘|금일|내일|명일)(?=[오전후낮밤자정시분\d:]{0,9}까지)`;
+
+export const ANY_DATE = new RegExp(String.raw`(?<![\da-z])(?:${DATE_FORMS.join('|')}|${NEAR_DATE})${WEEKDAY}`, 'g');
 
 /** The end of a range may be a bare day, as in `9. 22. ~ 24.` */
 export const RANGE_END = new RegExp(
@@ -29,24 +33,29 @@ export const RANGE_END = new RegExp(
   'y',
 );
 
-export const RANGE_MARK = /부터~?|~{1,2}|-(?!>)| ?(?:to|through|until|till)(?![a-z]) ?/y;
+export const RANGE_MARK = /부터~?|~{1,2}|[-?](?!>)| ?(?:to|through|until|till)(?![a-z]) ?/y;
 
 export const CLOCK = new RegExp(
-  String.raw`(?:까지)?[,(/ ]{0,2}(?:(?:at|by) )?(?:(?:밤|낮)?(?<word>자정|정오|midnight|noon)|(?<before>오전|오후|낮|저녁|밤|[ap]m ?)?(?<hour>2[0-4]|[01]?\d)(?::(?<minute1>[0-5]\d)(?::\d\d)?[분시]?|시(?!간)(?:(?<minute2>[0-5]?\d)분|(?<half>반)(?!드시))?|(?= ?[ap]\.?m(?![a-z])))(?: ?(?<after>[ap])\.?m(?![a-z])\.?)?)(?:[ (]kst\)?)?`,
+  String.raw`(?:까지|[,(\[【<]{1,2}\d\d?일간[)\]】>]?)?[,(/ ]{0,2}(?:(?:at|by) )?(?:(?:밤|낮)?(?<word>자정|정오|midnight|noon)|(?<before>오전|오후|낮|저녁|밤|[ap]m ?)?(?<hour>2[0-4]|(?:[01] ?)?\d)(?::(?<minute1>[0-5]\d)(?::\d\d)?[분시]?|시(?!간)(?:(?<minute2>[0-5]?\d)분|(?<half>반)(?!드시))?|(?= ?[ap]\.?m(?![a-z])))(?: ?(?<after>[ap])\.?m(?![a-z])\.?)?)(?:[ (]kst\)?)?`,
   'y',
 );
 
+/** English may put the time first: `by 5 pm on March 19`. */
+export const CLOCK_BEFORE = new RegExp(`${CLOCK.source}(?: ?on |,)$`);
+
 type Groups = Partial<Record<string, string>>;
 
+const numberIn = (digits = ''): number => Number(digits.replace(/\D/g, ''));
+
 export const writtenDate = (found: Groups): WrittenDate => {
-  const year = (found.year1 ?? found.year2)?.slice(-2);
+  const year = found.year1 ?? found.year2;
   const month = found.month1 ?? found.month2;
   const monthName = (found.name1 ?? found.name2)?.slice(0, 3);
   const weekday = (found.weekday1 ?? found.weekday2 ?? found.weekday3)?.slice(0, 3);
   return {
-    year: year ? 2000 + Number(year) : undefined,
-    month: monthName ? MONTH_NAMES.indexOf(monthName) + 1 : month ? Number(month) : undefined,
-    day: Number(found.day1 ?? found.day2 ?? found.day3 ?? found.day4 ?? found.day5 ?? found.day6),
+    year: year ? 2000 + (numberIn(year) % 100) : undefined,
+    month: monthName ? MONTH_NAMES.indexOf(monthName) + 1 : month ? numberIn(month) : undefined,
+    day: numberIn(found.day1 ?? found.day2 ?? found.day3 ?? found.day4 ?? found.day5 ?? found.day6 ?? found.day7),
     weekday: weekday ? WEEKDAY_NAMES.findIndex((names) => names.includes(weekday)) : undefined,
   };
 };
@@ -54,9 +63,11 @@ export const writtenDate = (found: Groups): WrittenDate => {
 /** As `HH:mm`. Midnight closes the day that it is written on, so it is 23:59. */
 export const writtenTime = ({ word, before = '', after, hour, minute1, minute2, half }: Groups): string => {
   if (word) return word === '정오' || word === 'noon' ? '12:00' : '23:59';
-  const stated = Number(hour);
+  const stated = numberIn(hour);
   if (stated === 24 || (stated === 12 && (before === '밤' || after === 'a'))) return '23:59';
-  const afternoon = after === 'p' || /오후|저녁|밤|pm/.test(before) || (before === '낮' && stated < 7);
+  const morning = after === 'a' || /오전|am/.test(before);
+  // No office closes at three in the morning.
+  const afternoon = after === 'p' || /오후|저녁|밤|pm/.test(before) || (!morning && stated >= 1 && stated <= 6);
   const parts = [afternoon && stated < 12 ? stated + 12 : stated, minute1 ?? minute2 ?? (half ? 30 : 0)];
   return parts.map((part) => String(part).padStart(2, '0')).join(':');
 };

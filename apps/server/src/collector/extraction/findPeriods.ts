@@ -1,10 +1,12 @@
 import { type DayNumber, fallsOn, resolveDate } from './calendar';
-import { ANY_DATE, CLOCK, RANGE_END, RANGE_MARK, writtenDate, writtenTime } from './datePatterns';
+import { ANY_DATE, CLOCK, CLOCK_BEFORE, RANGE_END, RANGE_MARK, writtenDate, writtenTime } from './datePatterns';
 
-/** A date or a range of dates in squeezed text, known by its last day. */
+/** A date or a range of dates, between `from` and `to` in squeezed text. */
 export type Period = {
   from: number;
   to: number;
+  firstDay: DayNumber;
+  /** The last day. */
   day: DayNumber;
   time: string | null;
   /** `limit` is `~ 3. 9.` or `3. 9.까지`, and `opening` is `3. 2. ~` with no date to end it. */
@@ -13,9 +15,11 @@ export type Period = {
   weekdayAgrees: boolean | null;
 };
 
-const LIMIT_BEFORE = /(?:~\(?|(?<![a-z])(?:by|until|till|through|later than|or before|due|due on) )$/;
-const LIMIT_AFTER = /\)?(?:까지|\(?마감(?![일:])|이내|이?전까지|한(?![가-힣])|限)/y;
-const OPENING_AFTER = /이후|기준|현재|자(?![가-힣])|시작|오픈/y;
+const LEAD_LENGTH = 32;
+const LIMIT_BEFORE =
+  /(?:~\(?|(?<![a-z])(?:by|until|till|through|later than|or before|due)(?: on | |(?: [\d:]{1,5} ?[apm.]{0,4}| noon| midnight)(?: ?on |,)))$/;
+const LIMIT_AFTER = /\)?(?:까지|\(?(?:접수|신청|모집|서류)?마감(?![일:])|이내|이?전까지|한(?![가-힣])|限)/y;
+const OPENING_AFTER = /\)?부터|이후|기준|현재|시작|오픈/y;
 
 const matchAt = (pattern: RegExp, text: string, index: number): RegExpExecArray | null => {
   pattern.lastIndex = index;
@@ -26,17 +30,19 @@ const endOf = (match: RegExpExecArray): number => match.index + match[0].length;
 
 /** A date with its time. Of hours such as `10:00~17:00` it keeps the last. */
 const readMoment = (text: string, date: RegExpExecArray, near: DayNumber): Period | null => {
+  const { relative } = date.groups!;
   const written = writtenDate(date.groups!);
-  const day = resolveDate(written, near);
+  const day = relative ? near + Number(/내일|명일/.test(relative)) : resolveDate(written, near);
   if (day === undefined) return null;
 
   const firstClock = matchAt(CLOCK, text, endOf(date));
-  const mark = firstClock && matchAt(RANGE_MARK, text, endOf(firstClock));
+  const mark = matchAt(RANGE_MARK, text, endOf(firstClock ?? date));
   const lastClock = mark && matchAt(CLOCK, text, endOf(mark));
   const clock = lastClock ?? firstClock;
   return {
     from: date.index,
     to: endOf(clock ?? date),
+    firstDay: day,
     day,
     time: clock && writtenTime(clock.groups!),
     shape: lastClock ? 'range' : clock?.[0].startsWith('까지') ? 'limit' : 'single',
@@ -49,14 +55,18 @@ const readPeriod = (text: string, first: Period): Period => {
   const end = mark && matchAt(RANGE_END, text, endOf(mark));
   const last = end && readMoment(text, end, first.day);
   // A dash with no date after it is only the next line's bullet.
-  if (!last && ((mark && (end || mark[0] !== '-')) || matchAt(OPENING_AFTER, text, first.to))) {
+  if (!last && ((mark && (end || !'-?'.includes(mark[0]))) || matchAt(OPENING_AFTER, text, first.to))) {
     return { ...first, shape: 'opening' };
   }
 
-  const period: Period = last ? { ...last, from: first.from, shape: 'range' } : first;
-  const limit = matchAt(LIMIT_AFTER, text, period.to);
-  const limited = limit || LIMIT_BEFORE.test(text.slice(Math.max(0, first.from - 12), first.from));
-  return { ...period, to: limit ? endOf(limit) : period.to, shape: limited && !last ? 'limit' : period.shape };
+  const limit = matchAt(LIMIT_AFTER, text, (last ?? first).to);
+  const to = limit ? endOf(limit) : (last ?? first).to;
+  if (last) return { ...last, from: first.from, to, firstDay: first.day, shape: 'range' };
+
+  const lead = text.slice(Math.max(0, first.from - LEAD_LENGTH), first.from);
+  if (!limit && !LIMIT_BEFORE.test(lead)) return first;
+  const clock = CLOCK_BEFORE.exec(lead);
+  return { ...first, to, shape: 'limit', time: first.time ?? (clock && !limit ? writtenTime(clock.groups!) : null) };
 };
 
 export const findPeriods = (text: string, posted: DayNumber): Period[] => {

@@ -4,7 +4,8 @@ import { maxBy, minBy } from 'es-toolkit';
 import { dayNumberOf, kstDayOf } from './calendar';
 import { findPeriods, type Period } from './findPeriods';
 import { quote, squeeze } from './squeeze';
-import { weighBody, type WeighedPeriod, WEIGHT, weighTitle } from './weighPeriods';
+import { weighBody, type WeighedPeriod, WEIGHT } from './weighBody';
+import { weighTitle } from './weighTitle';
 
 export type Deadline = Pick<Period, 'shape' | 'weekdayAgrees'> & {
   day: KstDay;
@@ -24,19 +25,21 @@ export const readDeadline = (notice: { title: string; body: string; postedOn: Ks
   const posted = dayNumberOf(notice.postedOn);
   const [title, body] = [notice.title.normalize().slice(0, TITLE_MAX_LENGTH), notice.body.normalize()];
   const [titleText, bodyText] = [squeeze(title), squeeze(body)];
-  const isCandidate = ({ weight, day }: WeighedPeriod): boolean =>
-    weight > WEIGHT.unknown && day >= posted && day <= posted + MAX_DAYS_AHEAD;
+  const isCandidate = ({ weight, day, weekdayAgrees }: WeighedPeriod): boolean =>
+    weight > WEIGHT.unknown && day >= posted && (day <= posted + MAX_DAYS_AHEAD || weekdayAgrees === true);
 
   const bodyPeriods = weighBody(bodyText, findPeriods(bodyText, posted), titleText);
   const inBody = bodyPeriods.filter(isCandidate);
   const bodyDays = daysOf(inBody);
   const otherDays = daysOf(bodyPeriods.filter((period) => period.weight === WEIGHT.somethingElse));
-  const inTitle = weighTitle(titleText, findPeriods(titleText, posted))
-    .filter(isCandidate)
+  const inTitle = weighTitle(titleText, findPeriods(titleText, posted), posted)
     // The body settles what a date in the title means: it bears the date out, or shows it to be the event's.
     .map((period) =>
-      bodyDays.has(period.day) ? { ...period, weight: Math.max(period.weight, WEIGHT.confirmed) } : period,
+      bodyDays.has(period.day) && period.shape !== 'opening'
+        ? { ...period, weight: Math.max(period.weight, WEIGHT.confirmed) }
+        : period,
     )
+    .filter(isCandidate)
     .filter((period) => period.weight > WEIGHT.likely || !otherDays.has(period.day));
 
   const candidates = [...inBody, ...inTitle];

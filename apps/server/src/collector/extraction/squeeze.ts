@@ -33,9 +33,8 @@ export const quote = (text: string, squeezed: string, from: number, to: number):
   const end = originalIndex(text, squeezed, to - 1) + 1;
   const lineStart = text.lastIndexOf('\n', start) + 1;
   const lineEnd = `${text}\n`.indexOf('\n', end);
-  const choices = [text.slice(lineStart, lineEnd), text.slice(lineStart, end), text.slice(start, end)].map((choice) =>
-    choice.replace(BLANKS, ' ').trim(),
-  );
-  const line = choices.find((choice) => choice.length <= QUOTE_MAX_LENGTH) ?? choices.at(-1)!;
+  const tidy = (stretch: string): string => stretch.replace(BLANKS, ' ').trim();
+  const whole = tidy(text.slice(lineStart, lineEnd));
+  const line = whole.length <= QUOTE_MAX_LENGTH ? whole : tidy(text.slice(start, end));
   return line.replace(/^(?:[-*•·▪■□○●◦◎▶▷◆◇※❍ㅇ]|(?:\d{1,2}|[가나다라마바사아자차]) ?[.)](?= ?\p{L}))\s*/u, '');
 };
