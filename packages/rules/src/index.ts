@@ -1,4 +1,5 @@
 export * from './dDay';
 export * from './kst';
 export * from './memoLength';
+export * from './savedOrder';
 export * from './searchText';

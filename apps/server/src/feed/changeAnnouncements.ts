@@ -5,6 +5,7 @@ import type { Queryable } from '../db/database';
 import { announcements, isNews } from '../db/schema/announcements';
 import { type Envelope, publishHints } from '../events/publish';
 import { ANNOUNCEMENTS_CHANGED, requestRun } from '../jobs/queue';
+import { hintSavers } from '../saved/hintSavers';
 
 // A notification holds 8,000 bytes at most.
 const POSTS_PER_HINT = 50;
@@ -45,6 +46,7 @@ export const changeAnnouncements = <Result>(
       }),
     );
     await publishHints(tx, envelopes);
+    await hintSavers(tx, gt(revision, before?.revision ?? 0));
     await requestRun(tx, ANNOUNCEMENTS_CHANGED);
     return result;
   });

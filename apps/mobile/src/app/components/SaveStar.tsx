@@ -1,4 +1,29 @@
 import type { Announcement } from '@kkachi/api';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export const SaveStar = (_props: { announcement: Announcement }): ReactNode => null;
+import { useAccount } from '../stores/useAccount';
+import { useOnline } from '../stores/useOnline';
+import { useSaveState } from '../stores/useSaveState';
+import { IconButton } from './IconButton';
+
+export const SaveStar = ({ announcement }: { announcement: Announcement }): ReactNode => {
+  const { t } = useTranslation('saved');
+  const { toggleSaved } = useAccount().saved;
+  const { saved } = useSaveState(announcement);
+  const online = useOnline();
+
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={saved}
+      label={t('save')}
+      icon={Star}
+      filled={saved}
+      color={saved ? 'accent' : 'idleIcon'}
+      disabled={!online}
+      onPress={() => toggleSaved(announcement)}
+    />
+  );
+};

@@ -24,7 +24,7 @@ export type Account = AccountScope & {
 export const createAccount = (scope: AccountScope): Account => {
   const boards = createBoards(scope);
   const feed = createFeed(scope, boards);
-  const saved = createSaved(scope, feed);
+  const saved = createSaved(scope);
   keepQueriesCurrent(scope, feed);
   return {
     ...scope,

@@ -1,16 +1,63 @@
-import { type Announcement, announcementSchema } from '@kkachi/api';
+import { type Announcement, ApiError, MAX_SAVED_ITEMS } from '@kkachi/api';
+import { createStore, type StoreApi } from 'zustand';
 
+import { type SavedFields, type SaveState, UNSAVED } from '../../entities/savedItems';
 import type { AccountScope } from '../account/accountScope';
-import { createSyncedQuery, type SyncedQuery } from '../account/syncedQuery';
-import type { Feed } from '../feed/feed';
+import { createSavedStore, type SavedStore, selectSaveState } from './savedStore';
 
-export type Saved = { list: SyncedQuery<Announcement[]> };
+/** `announcement` outlasts `open`, so the sheet keeps its content during the closing animation. */
+type DeadlineSheetState = { announcement: Announcement | null; open: boolean };
 
-export const createSaved = (scope: AccountScope, _feed: Feed): Saved => ({
-  list: createSyncedQuery(scope, {
-    name: 'saved',
-    slot: scope.storage.listSlot('saved', announcementSchema),
-    fetch: async () => (await scope.api('GET /saved')).items,
-    hints: ['saved'],
-  }),
-});
+export type Saved = Pick<SavedStore, 'list' | 'store'> & {
+  toggleSaved: (announcement: Announcement) => void;
+  /** Also saves `announcement` if it is not saved yet. */
+  updateFields: (announcement: Announcement, fields: Partial<SavedFields>) => void;
+  deadlineSheet: StoreApi<DeadlineSheetState>;
+  openDeadlineSheet: (announcement: Announcement) => void;
+  closeDeadlineSheet: () => void;
+};
+
+export const createSaved = (scope: AccountScope): Saved => {
+  const { toasts, i18n } = scope;
+
+  const showRollbackMessage = (error: unknown): void => {
+    const isOverLimit = error instanceof ApiError && error.code === 'too_many_saved';
+    const message = isOverLimit ? i18n.t('saved:overLimit', { limit: MAX_SAVED_ITEMS }) : i18n.t('saved:rolledBack');
+    toasts.show({ message });
+  };
+  const { list, store, setSaveState } = createSavedStore(scope, showRollbackMessage);
+  const getSaveState = (announcement: Announcement): SaveState => selectSaveState(store.getState(), announcement);
+
+  const deadlineSheet = createStore<DeadlineSheetState>(() => ({ announcement: null, open: false }));
+  const openDeadlineSheet = (announcement: Announcement): void => deadlineSheet.setState({ announcement, open: true });
+
+  const saveAnnouncement = (announcement: Announcement): void => {
+    setSaveState(announcement, { ...UNSAVED, saved: true });
+    if (announcement.deadlineAt !== null) return;
+    toasts.show({
+      message: i18n.t('saved:savedWithoutDeadline'),
+      action: { label: i18n.t('saved:setDeadline'), onPress: () => openDeadlineSheet(announcement) },
+    });
+  };
+
+  const unsaveAnnouncement = (announcement: Announcement): void => {
+    const previousState = getSaveState(announcement);
+    setSaveState(announcement, UNSAVED);
+    toasts.show({
+      message: i18n.t('saved:unsaved'),
+      action: { label: i18n.t('saved:undo'), onPress: () => setSaveState(announcement, previousState) },
+    });
+  };
+
+  return {
+    list,
+    store,
+    toggleSaved: (announcement) =>
+      getSaveState(announcement).saved ? unsaveAnnouncement(announcement) : saveAnnouncement(announcement),
+    updateFields: (announcement, fields) =>
+      setSaveState(announcement, { ...getSaveState(announcement), ...fields, saved: true }),
+    deadlineSheet,
+    openDeadlineSheet,
+    closeDeadlineSheet: () => deadlineSheet.setState({ open: false }),
+  };
+};
