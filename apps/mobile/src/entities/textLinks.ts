@@ -8,7 +8,7 @@ const ENDINGS = 'kr com net org edu gov io gle ly me co so us uk jp cn de site a
 const linkify = linkifyit({ fuzzyLink: true }).tlds(ENDINGS).add('ftp:', null).add('//', null);
 
 const PHONE_NUMBER =
-  /(^|[^\w.+-])((?:(?:\+82[ -]?|\(?0)(?:2|1[016-9]|[3-6][1-5]|[578]0)(?:\) ?| ?[-–] ?|[. ])\d{3,4}(?: ?[-–] ?|[. ])|010\d{4}|1[568]\d\d-)\d{4})(?![\d]|-\d)/g;
+  /(^|[^\w.+-]|\D[.-])((?:(?:\+82[ -]?|\(?0)(?:2|1[016-9]|[3-6][1-5]|[578]0)(?:\) ?| ?[-–] ?|[. ])\d{3,4}(?: ?[-–] ?|[. ])|010\d{4}|1[568]\d\d-)\d{4})(?![\d]|-\d)/g;
 const ADDRESS_WITH_PATH = /(https?:\/\/[\w.:-]+\/[!-~가-힣]*)/i;
 const PARTICLE = /^(에서|에|으로|로|을|를|은|는|이|가|와|과|의|참고|참조|접속|입니다)$/;
 
@@ -21,16 +21,19 @@ const keepPathWords = (address: string): string =>
     return pathGoesOn || startsPart ? word : blank(word);
   });
 
-/** Korean attaches words to an address with no space ("a.kr에서"), so they are blanked, except those in its path. */
-const withoutKorean = (text: string): string =>
+/**
+ * Replaces words and label colons that touch an address ("a.kr에서", "E-mail:a@b.kr") with spaces, preserving offsets.
+ * Hangul inside a URL path is kept.
+ */
+const maskAdjacentWords = (text: string): string =>
   text
     .split(ADDRESS_WITH_PATH)
-    .map((part, position) => (position % 2 ? keepPathWords(part) : part.replace(/[^!-~]+/g, blank)))
+    .map((part, index) => (index % 2 ? keepPathWords(part) : part.replace(/[^!-~]+|:(?=[a-z]|[\w.]+@)/gi, blank)))
     .join('');
 
 const findAddresses = (text: string): Link[] =>
   // "ASP.NET" is a name.
-  (linkify.match(withoutKorean(text)) ?? []).filter(({ raw }) => !/^[A-Z]+\.[A-Z]+$/.test(raw));
+  (linkify.match(maskAdjacentWords(text)) ?? []).filter(({ raw }) => !/^[A-Z]+\.[A-Z]+$/.test(raw));
 
 const findPhoneNumbers = (text: string): Link[] =>
   [...text.matchAll(PHONE_NUMBER)].map(({ 0: whole, 2: written = '', index }) => {

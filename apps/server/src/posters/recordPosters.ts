@@ -14,9 +14,12 @@ type Recorder = { db: Queryable; download: (url: string) => Promise<Download> };
 
 const MAX_IMAGES_PER_POST = 60;
 
-/** Both systems refuse plain http, and an image view sends no Referer. */
-const phoneCanLoad = (url: string, { finalUrl, needsReferer }: Download): boolean =>
-  !needsReferer && [url, finalUrl].every((address) => address.startsWith('https:'));
+/**
+ * Both systems block cleartext HTTP, an image view sends no Referer, and react-native-fs on Android fails on a
+ * relative, chained or 303 redirect.
+ */
+const canPhoneLoad = (url: string, { finalUrl, needsReferer }: Download): boolean =>
+  !needsReferer && url.startsWith('https:') && new URL(url).href === new URL(finalUrl).href;
 
 const recordPoster = async ({ db, download }: Recorder, url: string): Promise<StoredPoster | 'skip' | 'retry'> => {
   const addressHash = hash('sha256', url);
@@ -33,7 +36,7 @@ const recordPoster = async ({ db, download }: Recorder, url: string): Promise<St
   if (image === 'noPoster') await db.insert(ignoredImages).values({ addressHash }).onConflictDoNothing();
   if (typeof image === 'string') return 'skip';
 
-  const copied = !phoneCanLoad(url, file);
+  const copied = !canPhoneLoad(url, file);
   if (copied) await keepCopy(db, image.imageId, file.bytes);
   return { ...image, sourceUrl: url.startsWith('data:') ? '' : url, copied, text: null };
 };

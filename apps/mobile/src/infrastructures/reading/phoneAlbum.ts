@@ -59,9 +59,12 @@ const download = (url: string, onProgress: () => void): AlbumDownload => {
   return {
     finished: promise
       .then(async ({ statusCode, bytesWritten }) => {
-        // A refusal resolves too, and leaves no file. The library's "ascii" keeps all eight bits.
-        const start = bytesWritten > 0 ? await read(path, POSTER_SIGNATURE_BYTES, 0, 'ascii') : '';
-        return { status: statusCode, firstBytes: Uint8Array.from([...start].map((byte) => byte.charCodeAt(0))) };
+        // `promise` also resolves on an HTTP error status and, on iOS, when `toFile` could not be written.
+        if (statusCode !== 200) return { status: statusCode, firstBytes: new Uint8Array() };
+        if (!bytesWritten) throw new Error(`downloadFile wrote 0 bytes to ${path}`);
+        // The library's "ascii" keeps all eight bits.
+        const signature = await read(path, POSTER_SIGNATURE_BYTES, 0, 'ascii');
+        return { status: statusCode, firstBytes: Uint8Array.from([...signature].map((byte) => byte.charCodeAt(0))) };
       })
       .catch(throwExplained),
     addToAlbum: async (fileName) => {
