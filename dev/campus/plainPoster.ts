@@ -1,6 +1,6 @@
 import type { Asset } from './campus';
-import { lines } from './drawing/lettering';
-import { paint } from './drawing/picture';
+import { drawLines } from './drawing/lettering';
+import { renderPicture } from './drawing/picture';
 
 type PlainPoster = { lines?: string[]; width?: number; height?: number; format?: 'png' | 'jpeg' };
 
@@ -11,8 +11,13 @@ export const plainPoster = ({
   format = 'png',
 }: PlainPoster = {}): Promise<Asset> => {
   const size = width / 22;
-  return paint(
-    { width, height, ground: '#FFF4D6', parts: [lines(rows, size, size * 3, size * 2, { size, fill: '#16191C' })] },
+  return renderPicture(
+    {
+      width,
+      height,
+      background: '#FFF4D6',
+      elements: [drawLines(rows, size, size * 3, size * 2, { size, fill: '#16191C' })],
+    },
     format,
   );
 };

@@ -4,7 +4,17 @@ import type { DevNotes } from '../../stack/devDatabase';
 import { signIn } from '../../stack/signIn';
 import type { DevStack } from '../../stack/startDevStack';
 
-const FOLLOWED = ['academic', 'scholarship', 'student', 'career', 'engineering', 'cse', 'startup'];
+const FOLLOWED = [
+  'academic',
+  'scholarship',
+  'student',
+  'career',
+  'exchange',
+  'engineering',
+  'cse',
+  'startup',
+  'remote',
+];
 
 /** Once for each database, so that an account that was deleted stays deleted. */
 export const enrolReturningStudent = async (stack: DevStack, notes: DevNotes): Promise<void> => {
