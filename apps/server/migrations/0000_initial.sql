@@ -216,6 +216,7 @@ CREATE TABLE "memos" (
 	"announcement_id" bigint NOT NULL,
 	"text" text NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
+	"clamped_edit_hashes" text[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "memos_pair" UNIQUE("user_id","announcement_id")
 );
 --> statement-breakpoint

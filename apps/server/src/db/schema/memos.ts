@@ -17,6 +17,8 @@ export const memos = pgTable(
     /** Empty once deleted. The row stays, so that an older edit cannot bring the memo back. */
     text: text().notNull(),
     updatedAt: instant().notNull(),
+    /** Identifies the latest edits whose timestamp was clamped, newest first, so that a retry cannot win again. */
+    clampedEditHashes: text().array().notNull().default([]),
   },
   (table) => [unique('memos_pair').on(table.userId, table.announcementId)],
 );
