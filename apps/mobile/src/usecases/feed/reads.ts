@@ -81,6 +81,40 @@ export const createReads = (scope: AccountScope, feed: Feed): Reads => {
     flush();
   };
 
+  /** The highest announcement id of `boardId`, excluding posts that are still behind the pill. */
+  const getNewestVisibleId = (boardId: BoardId): number => {
+    const readState = store.getState();
+    const { items = [], waiting = {} } = feed.store.getState().copy ?? {};
+    const serverIds = readState.boards?.get(boardId)?.unreadIds ?? [];
+    const cachedIds = items
+      .filter((item) => item.boardId === boardId && (isUnread(readState, item) || openedIds.has(item.id)))
+      .map((item) => item.id);
+    return Math.max(0, ...[...serverIds, ...cachedIds].filter((id) => !(id in waiting)).map(Number));
+  };
+
+  const markAllRead: Reads['markAllRead'] = (onlyBoardId) => {
+    const previousUnread = unread.current();
+    const boardIds = onlyBoardId ? [onlyBoardId] : (feed.store.getState().copy?.boardIds ?? []);
+    const getReadThrough = (boardId: BoardId): number => store.getState().boards?.get(boardId)?.readThrough ?? 0;
+
+    const moves = boardIds
+      .map((boardId) => ({ boardId, readThrough: getNewestVisibleId(boardId) }))
+      .filter(({ boardId, readThrough }) => readThrough > getReadThrough(boardId));
+    if (moves.length === 0) return undefined;
+
+    const undoMoves = moves.map(({ boardId, readThrough }) => ({
+      boardId,
+      readThrough: getReadThrough(boardId),
+      undoing: readThrough,
+    }));
+    enqueue({ moves });
+
+    return () => {
+      unread.update((current) => previousUnread ?? current);
+      enqueue({ moves: undoMoves });
+    };
+  };
+
   void queueSlot.read().then((stored) => stored && enqueue(stored));
   unread.watch(() => store.setState(compute()));
   live.onResync(flush);
@@ -90,22 +124,6 @@ export const createReads = (scope: AccountScope, feed: Feed): Reads => {
     store,
     refresh: unread.refresh,
     markRead: (id) => void (openedIds.has(id) || enqueue({ ids: [id] })),
-    markAllRead: (onlyBoardId) => {
-      const before = unread.current();
-      const { items = [], waiting = {} } = feed.store.getState().copy ?? {};
-      const unreadItems = items.filter((item) => isUnread(store.getState(), item));
-      const undos = [...(store.getState().boards ?? [])].flatMap(([boardId, { readThrough, unreadIds }]) => {
-        const seen = [...unreadIds, ...unreadItems.filter((item) => item.boardId === boardId).map((item) => item.id)];
-        const undoing = Math.max(...seen.filter((id) => !(id in waiting)).map(Number));
-        return (onlyBoardId ?? boardId) === boardId && undoing > readThrough ? [{ boardId, readThrough, undoing }] : [];
-      });
-      if (undos.length === 0) return undefined;
-      enqueue({ moves: undos.map(({ boardId, undoing }) => ({ boardId, readThrough: undoing })) });
-
-      return () => {
-        unread.update((known) => before ?? known);
-        enqueue({ moves: undos });
-      };
-    },
+    markAllRead,
   };
 };

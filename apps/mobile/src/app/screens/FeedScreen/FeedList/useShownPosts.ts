@@ -7,7 +7,7 @@ import type { FeedFilter } from '../../../../entities/feedFilter';
 import { isUnread } from '../../../../entities/readState';
 import { useAccount } from '../../../stores/useAccount';
 
-/** Under "unread only", a post opened from this list stays in it, so that Back returns to the same place. */
+/** Under "unread only", a post opened from this list stays in it, so that Back restores the scroll position. */
 export const useShownPosts = (filter: FeedFilter): { posts: Announcement[]; dropOpened: () => void } => {
   const { feed, reads } = useAccount();
   const copy = useStore(feed.store, (state) => state.copy);
@@ -17,9 +17,11 @@ export const useShownPosts = (filter: FeedFilter): { posts: Announcement[]; drop
   const posts = useMemo(() => {
     const matching = copy ? shownItems(copy, filter) : [];
     if (!readState) return matching;
-    return matching.filter(
-      (post) => isUnread(readState, post) || (readState.openedIds.has(post.id) && !openedEarlier.has(post.id)),
-    );
+    const wasOpenedFromList = ({ id, boardId }: Announcement): boolean =>
+      readState.openedIds.has(id) &&
+      !openedEarlier.has(id) &&
+      Number(id) > (readState.boards?.get(boardId)?.readThrough ?? 0);
+    return matching.filter((post) => isUnread(readState, post) || wasOpenedFromList(post));
   }, [copy, filter, readState, openedEarlier]);
 
   return { posts, dropOpened: () => setOpenedEarlier(reads.store.getState().openedIds) };
