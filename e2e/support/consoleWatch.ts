@@ -2,8 +2,7 @@ import type { BrowserContext } from '@playwright/test';
 
 /** Gathers the warnings and errors that a test did not say it would provoke. */
 export const createConsoleWatch = () => {
-  // FlashList's sticky headers ask for the phone's animation driver on every platform.
-  const allowed = [/`useNativeDriver` is not supported/, /404.*\/(saved|memos)\)$/];
+  const allowed: RegExp[] = [];
   const heard: string[] = [];
   return {
     allow: (pattern: RegExp) => void allowed.push(pattern),

@@ -23,7 +23,15 @@ export const startPhone = async (apiUrl: string): Promise<ReactNode> => {
 
   const world = { apiUrl, devUrl: location.origin, permissions };
   const [signIn, reading, alert] = [signInStandIn(world), readingStandIn(world), alertStandIn(world)];
-  const corePorts = { apiUrl, device, network, storage, vault, RefreshControl: BrowserRefreshControl };
+  const corePorts = {
+    apiUrl,
+    device,
+    network,
+    storage,
+    vault,
+    RefreshControl: BrowserRefreshControl,
+    hasNativeAnimationDriver: false,
+  };
   const services = createServices({ ...corePorts, ...signIn.ports, ...reading.ports, ...alert.ports });
 
   return (

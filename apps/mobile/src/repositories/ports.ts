@@ -18,4 +18,6 @@ export type AppPorts = SignInPorts &
     storage: KeyValueStorage;
     vault: SecretVault;
     RefreshControl: ComponentType<RefreshControlProps>;
+    /** Defaults to true. */
+    hasNativeAnimationDriver?: boolean;
   };

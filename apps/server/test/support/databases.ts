@@ -21,7 +21,8 @@ export const createScratchDatabase = async (options = '') => {
   return {
     name,
     url: siblingDatabaseUrl(name),
-    drop: () => queryAsAdmin(`drop database ${name} with (force)`),
+    // The plain form waits for connections that are closing. `force` would terminate them, and their pool logs that.
+    drop: () => queryAsAdmin(`drop database ${name}`).catch(() => queryAsAdmin(`drop database ${name} with (force)`)),
     /** Cuts every connection and refuses new ones, as a restart does, until the answer is called. */
     goDown: async () => {
       await queryAsAdmin(`alter database ${name} allow_connections false`);

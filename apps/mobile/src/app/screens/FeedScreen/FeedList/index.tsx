@@ -64,6 +64,7 @@ export const FeedList = ({ filter }: { filter: FeedFilter }): ReactNode => {
           keyExtractor={entryKey}
           getItemType={entryType}
           stickyHeaderIndices={headingIndices}
+          stickyHeaderConfig={{ useNativeDriver: ports.hasNativeAnimationDriver }}
           onScroll={({ nativeEvent }) => feed.setAtTop(nativeEvent.contentOffset.y < NEAR_TOP)}
           onEndReached={paging.loadMore}
           onEndReachedThreshold={2}
