@@ -1,4 +1,4 @@
-import { daysBetween, type Instant, type KstDay, kstDay } from './kst';
+import { daysBetween, endOfKstDay, type Instant, type KstDay, kstDay, kstTime } from './kst';
 
 export type Urgency = 'closed' | 'urgent' | 'soon' | 'later';
 
@@ -10,3 +10,7 @@ export const urgencyOf = (days: number): Urgency => {
   if (days <= 3) return 'urgent';
   return days <= 7 ? 'soon' : 'later';
 };
+
+/** `HH:mm` in KST, or null for a date-only deadline, which is stored as the last millisecond of its day. */
+export const getClosingTime = (deadlineAt: string): string | null =>
+  Date.parse(deadlineAt) === endOfKstDay(kstDay(deadlineAt)).getTime() ? null : kstTime(deadlineAt);

@@ -1,4 +1,5 @@
 import type { Announcement } from '@kkachi/api';
+import { endOfKstDay, type KstDay, kstDay } from '@kkachi/rules';
 import { isEqual } from 'es-toolkit';
 
 /** The fields that exist only while an announcement is saved. */
@@ -25,3 +26,7 @@ export const reuseUnchangedItems = (previous: Announcement[] = [], next: Announc
   const previousById = new Map(previous.map((item) => [item.id, item]));
   return next.map((item) => (isEqual(previousById.get(item.id), item) ? previousById.get(item.id)! : item));
 };
+
+/** The end of `day`, unless the announcement itself closes that day: its closing time must not be lost. */
+export const createOwnDeadline = (day: KstDay, statedDeadlineAt: string | null): string =>
+  statedDeadlineAt !== null && kstDay(statedDeadlineAt) === day ? statedDeadlineAt : endOfKstDay(day).toISOString();

@@ -1,1 +1,41 @@
-export const calendar = { ko: {}, en: {} };
+export const calendar = {
+  ko: {
+    title: '캘린더',
+    monthTab: '달력',
+    savedTab: '저장한 공지',
+    monthTitle: '{{year}}년 {{month}}',
+    previousMonth: '이전 달',
+    nextMonth: '다음 달',
+    deadlineCount_other: '마감 {{count}}건',
+    appliedCount: '신청 완료 {{appliedCount}}건',
+    status: { open: '다가오는 마감', closed: '지난 마감', none: '마감일 없음' },
+    emptyDay: '저장한 공지 중 이날 마감하는 건 없어요',
+    nextDeadline: '다음 마감 {{date}}',
+    emptyMonth: { title: '챙길 마감이 아직 없어요', hint: '공지의 별을 누르면 마감일이 여기에 표시돼요' },
+    emptySaved: { title: '저장한 공지가 없어요', hint: '공지의 별을 누르면 여기에 모아 두고,\n마감 전에 알려 드려요' },
+    openFeed: '공지 보러 가기',
+  },
+  en: {
+    title: 'Calendar',
+    monthTab: 'Month',
+    savedTab: 'Saved',
+    monthTitle: '{{month}} {{year}}',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    deadlineCount_one: '{{count}} deadline',
+    deadlineCount_other: '{{count}} deadlines',
+    appliedCount: '{{appliedCount}} applied',
+    status: { open: 'Upcoming deadlines', closed: 'Past deadlines', none: 'No deadline' },
+    emptyDay: 'Nothing you saved is due on this day',
+    nextDeadline: 'Next deadline: {{date}}',
+    emptyMonth: {
+      title: 'No deadlines to track yet',
+      hint: 'Tap the star on an announcement to see its deadline here',
+    },
+    emptySaved: {
+      title: 'Nothing saved yet',
+      hint: 'Tap the star on an announcement to keep it here and be reminded before it closes',
+    },
+    openFeed: 'Browse announcements',
+  },
+};

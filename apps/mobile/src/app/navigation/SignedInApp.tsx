@@ -4,6 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 
 import type { Account } from '../../usecases/account/account';
+import { OwnDeadlineSheet } from '../components/OwnDeadlineSheet';
 import { BoardPickerScreen } from '../screens/BoardPickerScreen';
 import { ClosingSoonScreen } from '../screens/ClosingSoonScreen';
 import { DetailScreen } from '../screens/DetailScreen';
@@ -56,6 +57,7 @@ export const SignedInApp = ({ account, isNew }: { account: Account; isNew: boole
           </Stack.Navigator>
           {canNavigate && <AlertHandling />}
         </NavigationContainer>
+        <OwnDeadlineSheet />
       </QueryClientProvider>
     </AccountContext>
   );

@@ -1,0 +1,47 @@
+import type { Announcement } from '@kkachi/api';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AnnouncementRow } from '../../components/AnnouncementRow';
+import { SectionHeading } from './SectionHeading';
+
+/** A string is a section's title. */
+type Entry = string | Announcement;
+
+type Props = { sections: { title: string; items: Announcement[] }[]; header?: ReactElement };
+
+const getEntryKey = (entry: Entry): string => (typeof entry === 'string' ? entry : entry.id);
+const getEntryType = (entry: Entry): string => (typeof entry === 'string' ? 'heading' : 'row');
+
+/** Omits the sections that have no items. */
+export const SavedSectionList = ({ sections, header }: Props): ReactNode => {
+  const { t } = useTranslation('saved');
+  const listRef = useRef<FlashListRef<Entry>>(null);
+  useScrollToTop(listRef);
+
+  const renderEntry: ListRenderItem<Entry> = ({ item }) =>
+    typeof item === 'string' ? (
+      <SectionHeading title={item} />
+    ) : (
+      <AnnouncementRow announcement={item} note={item.applied ? t('applied') : undefined} />
+    );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={sections.flatMap(({ title, items }) => (items.length > 0 ? [title, ...items] : []))}
+      renderItem={renderEntry}
+      keyExtractor={getEntryKey}
+      getItemType={getEntryType}
+      // Anchoring to a row would scroll the month grid away when another day is selected.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const styles = StyleSheet.create({ content: { paddingBottom: 16 } });
