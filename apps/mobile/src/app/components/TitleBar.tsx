@@ -1,10 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TOUCH_TARGET } from '../styles/metrics';
+import { MAX_BAR_FONT_SCALE, TOUCH_TARGET } from '../styles/metrics';
 import { themedStyles } from '../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -22,6 +22,8 @@ export const TitleBar = ({ title, onBack, leading, trailing }: Props): ReactNode
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // Yoga has no min-content width, so `trailing` is measured to keep a long title from overlapping it.
+  const [trailingWidth, setTrailingWidth] = useState(0);
 
   return (
     <View style={[styles.bar, { paddingTop: insets.top }]}>
@@ -31,14 +33,24 @@ export const TitleBar = ({ title, onBack, leading, trailing }: Props): ReactNode
       </View>
       <View style={styles.middle}>
         {typeof title === 'string' ? (
-          <AppText role="heading" kind="title" numberOfLines={1}>
+          <AppText
+            role="heading"
+            kind="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
         ) : (
           title
         )}
       </View>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing, { minWidth: Math.max(TOUCH_TARGET, trailingWidth) }]}>
+        <View style={styles.actions} onLayout={({ nativeEvent }) => setTrailingWidth(nativeEvent.layout.width)}>
+          {trailing}
+        </View>
+      </View>
     </View>
   );
 };
@@ -61,5 +73,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
   },
   trailing: { justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row', alignItems: 'center' },
   middle: { flexShrink: 1 },
+  title: { textAlign: 'center' },
 }));

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
+import { MAX_BAR_FONT_SCALE } from '../styles/metrics';
 import { themedStyles } from '../styles/theme';
 import type { TabRoutes } from './routes';
 
@@ -39,7 +40,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactN
               weight={selected ? 'semibold' : 'regular'}
               color={ink}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {t(`tabs.${tab}`)}
             </AppText>
@@ -52,5 +53,5 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.background },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: 2, paddingTop: 8, paddingBottom: 6 },
 }));

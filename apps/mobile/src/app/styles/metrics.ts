@@ -1,6 +1,8 @@
 export const SIDE_MARGIN = 20;
 export const TOUCH_TARGET = 44;
 export const MOTION_MS = 200;
+/** Title bars, sheet headers and the tab bar cannot wrap or scroll, so their text stops scaling here. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 
 export const radius = { badge: 6, thumbnail: 8, card: 12, sheet: 16, pill: 999 };
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SIDE_MARGIN } from '../../styles/metrics';
+import { MAX_BAR_FONT_SCALE, SIDE_MARGIN } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
 import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';
@@ -18,19 +18,20 @@ export type SheetHeaderProps = {
 export const SheetHeader = ({ title, onClose, onApply, applyDisabled }: SheetHeaderProps): ReactNode => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const closeLabel = <AppText color="secondaryText">{t(onApply ? 'cancel' : 'close')}</AppText>;
 
   return (
     <View style={styles.header}>
-      <Tappable style={styles.action} onPress={() => onClose()}>
-        {closeLabel}
+      <Tappable style={[styles.action, styles.leading]} onPress={() => onClose()}>
+        <AppText color="secondaryText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {t(onApply ? 'cancel' : 'close')}
+        </AppText>
       </Tappable>
-      <AppText role="heading" kind="title" style={styles.title}>
+      <AppText role="heading" kind="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.title}>
         {title}
       </AppText>
       {onApply ? (
         <Tappable style={[styles.action, styles.trailing]} disabled={applyDisabled} onPress={() => onApply()}>
-          <AppText weight="semibold" color="accent">
+          <AppText weight="semibold" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {t('apply')}
           </AppText>
         </Tappable>
@@ -49,7 +50,8 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  action: { minWidth: 92, justifyContent: 'center', paddingHorizontal: SIDE_MARGIN },
-  trailing: { alignItems: 'flex-end' },
-  title: { flex: 1, textAlign: 'center' },
+  action: { minWidth: 92, justifyContent: 'center' },
+  leading: { paddingLeft: SIDE_MARGIN },
+  trailing: { alignItems: 'flex-end', paddingRight: SIDE_MARGIN },
+  title: { flex: 1, minWidth: 0, marginHorizontal: 4, textAlign: 'center' },
 }));

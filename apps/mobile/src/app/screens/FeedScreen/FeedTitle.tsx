@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
+import { MAX_BAR_FONT_SCALE } from '../../styles/metrics';
 import { useShownBoardName } from './useShownBoardName';
 
 export const FeedTitle = ({ onPress }: { onPress: () => void }): ReactNode => {
@@ -14,7 +15,7 @@ export const FeedTitle = ({ onPress }: { onPress: () => void }): ReactNode => {
 
   return (
     <Tappable aria-label={t('chooseView', { name })} style={styles.title} onPress={onPress}>
-      <AppText kind="title" numberOfLines={1} style={styles.name}>
+      <AppText kind="title" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.name}>
         {name}
       </AppText>
       <Icon of={ChevronDown} size={16} />
