@@ -25,7 +25,7 @@ export const BrowserWebPage = ({ ref, url, label, onProgress, onNavigate, onFail
     <iframe
       title={label}
       src={url}
-      sandbox="allow-scripts allow-same-origin allow-forms allow-downloads allow-popups"
+      sandbox="allow-scripts allow-forms allow-downloads allow-popups"
       style={{ flex: 1, border: 0, background: 'white', colorScheme: 'light' }}
       onLoad={() => {
         pagesDeep.current += 1;

@@ -15,11 +15,8 @@ export const PosterPicture = ({ poster, width, load }: Props): ReactNode => {
   const loaded = load.status === 'loaded';
 
   return (
-    <View
-      aria-hidden
-      accessibilityIgnoresInvertColors
-      style={[styles.picture, loaded && styles.paper, { width, height }]}
-    >
+    <View aria-hidden accessibilityIgnoresInvertColors style={[styles.picture, { width, height }]}>
+      {loaded && <View style={styles.matte} />}
       {!loaded && (
         <Image
           key={load.attempt}
@@ -45,8 +42,8 @@ export const PosterPicture = ({ poster, width, load }: Props): ReactNode => {
 
 const useStyles = themedStyles((colors) => ({
   picture: { overflow: 'hidden', pointerEvents: 'none' },
-  // A transparent image was made for a white page.
-  paper: { backgroundColor: colors.onViewer },
+  // Transparent images assume a white page. The inset keeps it from bleeding through antialiased edges.
+  matte: { position: 'absolute', inset: 3, backgroundColor: colors.onViewer },
   thumbnail: { position: 'absolute' },
   // Slices overlap by a hair, or a seam would show between them when zoomed.
   piece: { marginBottom: -StyleSheet.hairlineWidth },

@@ -39,5 +39,5 @@ export const AlsoOn = ({ announcement }: { announcement: Announcement }): ReactN
 
 const styles = StyleSheet.create({
   section: { gap: 2 },
-  boards: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  boards: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 4 },
 });

@@ -65,4 +65,6 @@ export const Article = ({ announcement }: { announcement: Announcement }): React
   );
 };
 
-const styles = StyleSheet.create({ article: { gap: 16, paddingHorizontal: SIDE_MARGIN, paddingVertical: 16 } });
+const styles = StyleSheet.create({
+  article: { flexGrow: 1, gap: 16, paddingHorizontal: SIDE_MARGIN, paddingVertical: 16 },
+});

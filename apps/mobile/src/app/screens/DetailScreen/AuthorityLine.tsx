@@ -11,7 +11,7 @@ export const AuthorityLine = (): ReactNode => {
   const navigation = useNavigation();
   return (
     <Tappable style={styles.line} onPress={() => navigation.navigate('Notice')}>
-      <AppText kind="meta" color="secondaryText">
+      <AppText kind="meta" color="secondaryText" style={styles.text}>
         {t('authority')}{' '}
         <AppText kind="meta" weight="medium" color="secondaryText" style={styles.more}>
           {t('aboutService')}
@@ -21,4 +21,8 @@ export const AuthorityLine = (): ReactNode => {
   );
 };
 
-const styles = StyleSheet.create({ line: { justifyContent: 'center' }, more: { textDecorationLine: 'underline' } });
+const styles = StyleSheet.create({
+  line: { justifyContent: 'center', marginTop: 'auto' },
+  text: { textAlign: 'center' },
+  more: { textDecorationLine: 'underline' },
+});

@@ -29,7 +29,7 @@ export const NoticeText = (): ReactNode => {
       <NoticeSection name="sources" icon={Newspaper} />
       <NoticeSection name="deadlines" icon={CalendarClock} />
       <NoticeSection name="stored" icon={Database}>
-        <AppText kind="label" weight="medium" color="accent">
+        <AppText kind="label" color="secondaryText">
           {t('stored.footnote')}
         </AppText>
       </NoticeSection>

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { hostOf } from '../../../entities/addresses';
 import type { WebPageHandle } from '../../../repositories/readingPorts';
+import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpenOutside } from '../../stores/useOpenOutside';
 import { useServices } from '../../stores/useServices';
+import { MAX_BAR_FONT_SCALE } from '../../styles/metrics';
 import { PageFailure } from './PageFailure';
 import { PageTools } from './PageTools';
 import { ProgressLine } from './ProgressLine';
@@ -34,7 +36,18 @@ export const OriginalScreen = ({ navigation, route }: ScreenProps<'Original'>): 
   return (
     <Screen>
       <TitleBar
-        title={hostOf(page.url)}
+        title={
+          // The end of a host identifies the site, so a long one is truncated at its start.
+          <AppText
+            role="heading"
+            kind="title"
+            numberOfLines={1}
+            ellipsizeMode="head"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {hostOf(page.url)}
+          </AppText>
+        }
         leading={<IconButton icon={X} label={t('common:close')} onPress={() => navigation.goBack()} />}
       />
       <View style={styles.page}>

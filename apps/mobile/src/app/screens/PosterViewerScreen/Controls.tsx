@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -13,13 +13,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { isZoomed } from '../../../entities/posterZoom';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { radius, TOUCH_TARGET } from '../../styles/metrics';
+import { MAX_BAR_FONT_SCALE, radius, TOUCH_TARGET } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
 import { ZOOM_STEP } from './stageInputs';
+import { StepButton } from './StepButton';
 import { GLIDE, type Stage } from './useStage';
 
 export const TOP_BAR_HEIGHT = 48;
 export const BOTTOM_BAR_HEIGHT = 72;
+const TOOLBAR_MARGIN = 12;
 
 type Props = {
   stage: Stage;
@@ -28,16 +30,13 @@ type Props = {
   maxScale: number;
   shown: boolean;
   onClose: () => void;
+  onFocusLost: () => void;
   /** The main action, between the zoom buttons. */
   children: ReactNode;
 };
 
-const Control = (props: ComponentProps<typeof IconButton>): ReactNode => (
-  <IconButton color="onViewer" size={20} {...props} />
-);
-
 /** A button for everything that a gesture does. */
-export const Controls = ({ stage, page, total, maxScale, shown, onClose, children }: Props): ReactNode => {
+export const Controls = ({ stage, page, total, maxScale, shown, onClose, onFocusLost, children }: Props): ReactNode => {
   const { scale, pull, turnBy, zoomBy } = stage;
   const { t } = useTranslation(['posters', 'common']);
   const styles = useStyles();
@@ -56,40 +55,58 @@ export const Controls = ({ stage, page, total, maxScale, shown, onClose, childre
   const fading = useAnimatedStyle(() => ({ opacity: withTiming(shown && pull.get() === 0 ? 1 : 0, GLIDE) }));
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.controls, !shown && styles.untouchable, fading]}>
-      <View style={[styles.top, { paddingTop: insets.top }]}>
+    <View style={[StyleSheet.absoluteFill, styles.controls, !shown && styles.untouchable]}>
+      <Animated.View style={[styles.top, { paddingTop: insets.top }, fading]}>
         <View style={[StyleSheet.absoluteFill, styles.shade]} />
-        <Control icon={X} size={24} label={t('common:close')} onPress={() => onClose()} />
+        <IconButton icon={X} size={24} color="onViewer" label={t('common:close')} onPress={() => onClose()} />
         <View style={styles.pager}>
           {total > 1 && (
             <>
-              <Control icon={ChevronLeft} label={t('previous')} disabled={page === 0} onPress={() => turnBy(-1)} />
-              <AppText aria-live="polite" weight="medium" color="onViewer" style={styles.count}>
+              <StepButton
+                icon={ChevronLeft}
+                label={t('previous')}
+                disabled={page === 0}
+                onPress={() => turnBy(-1)}
+                onFocusLost={onFocusLost}
+              />
+              <AppText
+                aria-live="polite"
+                weight="medium"
+                color="onViewer"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={styles.count}
+              >
                 {`${page + 1} / ${total}`}
               </AppText>
-              <Control icon={ChevronRight} label={t('next')} disabled={page === total - 1} onPress={() => turnBy(1)} />
+              <StepButton
+                icon={ChevronRight}
+                label={t('next')}
+                disabled={page === total - 1}
+                onPress={() => turnBy(1)}
+                onFocusLost={onFocusLost}
+              />
             </>
           )}
         </View>
-      </View>
-      <View style={[styles.bottom, { marginBottom: insets.bottom }]}>
-        <Control
+      </Animated.View>
+      <Animated.View style={[styles.toolbar, { marginBottom: insets.bottom + TOOLBAR_MARGIN }, fading]}>
+        <StepButton
           icon={ZoomOut}
           label={t('zoomOut')}
           disabled={zoom === 'none'}
-          style={styles.round}
           onPress={() => zoomBy(1 / ZOOM_STEP)}
+          onFocusLost={onFocusLost}
         />
         {children}
-        <Control
+        <StepButton
           icon={ZoomIn}
           label={t('zoomIn')}
           disabled={zoom === 'full'}
-          style={styles.round}
           onPress={() => zoomBy(ZOOM_STEP)}
+          onFocusLost={onFocusLost}
         />
-      </View>
-    </Animated.View>
+      </Animated.View>
+    </View>
   );
 };
 
@@ -97,7 +114,7 @@ const useStyles = themedStyles((colors) => ({
   controls: { justifyContent: 'space-between', pointerEvents: 'box-none' },
   untouchable: { pointerEvents: 'none' },
   top: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
-  shade: { opacity: 0.72, backgroundColor: colors.viewer },
+  shade: { opacity: 0.82, backgroundColor: colors.viewer },
   pager: {
     flex: 1,
     minHeight: TOP_BAR_HEIGHT,
@@ -107,14 +124,13 @@ const useStyles = themedStyles((colors) => ({
     marginRight: TOUCH_TARGET,
   },
   count: { fontVariant: ['tabular-nums'] },
-  bottom: {
-    maxWidth: '100%',
-    minHeight: BOTTOM_BAR_HEIGHT,
+  toolbar: {
+    maxWidth: '96%',
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
-    padding: 12,
+    paddingHorizontal: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.toast,
   },
-  round: { borderRadius: radius.pill, backgroundColor: colors.viewerControl },
 }));

@@ -1,31 +1,48 @@
 import { type Poster, SLICE_MAX_SIDE } from '@kkachi/api';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, PixelRatio, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Frame } from '../../../entities/posterZoom';
 import { PosterPicture } from '../../components/PosterPicture';
-import { PosterFailure } from '../../components/PosterPicture/PosterFailure';
 import { usePosterLoad } from '../../components/PosterPicture/usePosterLoad';
 import { radius } from '../../styles/metrics';
 import { themedStyles, useColors } from '../../styles/theme';
-import { type Direction, DIRECTIONS, stepTowards } from './stageInputs';
+import { getScreenReaderProps } from './stageInputs';
 import type { Stage } from './useStage';
 
 const PAGE_GAP = 16;
 /** How much smaller a poster would be if it were pulled down the whole screen. */
 const PULL_SHRINK = 0.3;
 
-type Props = { poster: Poster; label: string; frame: Frame; index: number; isCurrent: boolean; stage: Stage };
+export type PageFailure = { retry: () => void };
 
-export const PosterPage = ({ poster, label, frame, index, isCurrent, stage }: Props): ReactNode => {
+type Props = {
+  poster: Poster;
+  label: string;
+  frame: Frame;
+  index: number;
+  isCurrent: boolean;
+  stage: Stage;
+  /** Called when the current page fails to load, and with `undefined` when that no longer holds. */
+  onFailureChange: (failure: PageFailure | undefined) => void;
+};
+
+export const PosterPage = ({ poster, label, frame, index, isCurrent, stage, onFailureChange }: Props): ReactNode => {
   const { scale, x, y, page, track, pull, parked } = stage;
   const { viewport } = frame;
   const { t } = useTranslation(['posters', 'common']);
   const styles = useStyles();
   const { onViewer } = useColors();
   const load = usePosterLoad(poster, { onlyTop: !isCurrent });
+
+  const hasFailed = isCurrent && load.status === 'failed';
+  useEffect(() => {
+    if (!hasFailed) return;
+    onFailureChange({ retry: load.retry });
+    return () => onFailureChange(undefined);
+  }, [hasFailed, load.retry, onFailureChange]);
 
   // iOS decodes an image for the size of its view, so the view has room for every pixel and is scaled down to fit.
   const drawnWidth = Math.max(frame.width, Math.min(poster.width, SLICE_MAX_SIDE) / PixelRatio.get());
@@ -49,8 +66,7 @@ export const PosterPage = ({ poster, label, frame, index, isCurrent, stage }: Pr
         accessible
         role="img"
         aria-label={label}
-        accessibilityActions={DIRECTIONS.map((name) => ({ name, label: t(`look.${name}`) }))}
-        onAccessibilityAction={({ nativeEvent }) => stepTowards(stage, nativeEvent.actionName as Direction)}
+        {...getScreenReaderProps(stage, t)}
         style={[styles.poster, zooming]}
       >
         <PosterPicture poster={poster} width={drawnWidth} load={load} />
@@ -60,7 +76,6 @@ export const PosterPage = ({ poster, label, frame, index, isCurrent, stage }: Pr
           <ActivityIndicator aria-label={t('common:loading')} color={onViewer} />
         </View>
       )}
-      {isCurrent && load.status === 'failed' && <PosterFailure onRetry={load.retry} />}
     </Animated.View>
   );
 };

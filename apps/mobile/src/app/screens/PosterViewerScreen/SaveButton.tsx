@@ -8,7 +8,7 @@ import type { SaveStatus } from '../../../usecases/posterSaver';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
-import { radius } from '../../styles/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../styles/metrics';
 import { themedStyles, useColors } from '../../styles/theme';
 
 export const SaveButton = ({ status, onPress }: { status: SaveStatus; onPress: () => void }): ReactNode => {
@@ -20,7 +20,7 @@ export const SaveButton = ({ status, onPress }: { status: SaveStatus; onPress: (
       {status === 'saving' && <ActivityIndicator aria-hidden color={colors.onViewer} />}
       {status === 'saved' && <Icon of={Check} size={20} color="toastAction" />}
       {!status && <Icon of={Download} size={20} color="onViewer" />}
-      <AppText weight="semibold" color="onViewer" style={styles.label}>
+      <AppText weight="semibold" color="onViewer" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
         {t(status ?? 'save')}
       </AppText>
     </Tappable>
@@ -30,17 +30,17 @@ export const SaveButton = ({ status, onPress }: { status: SaveStatus; onPress: (
 const useStyles = themedStyles((colors) => ({
   button: {
     // Wide enough for each of its labels, so that its neighbours stay put.
-    minWidth: 176,
+    minWidth: 168,
     minHeight: 48,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 20,
-    paddingVertical: 8,
-    borderRadius: radius.pill,
-    backgroundColor: colors.viewerControl,
+    paddingHorizontal: 8,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.scrim,
   },
   label: { flexShrink: 1 },
 }));

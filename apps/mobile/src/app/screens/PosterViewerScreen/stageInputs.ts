@@ -1,4 +1,7 @@
-import { isZoomed, movedBy, pinched } from '../../../entities/posterZoom';
+import type { TFunction } from 'i18next';
+import type { AccessibilityProps } from 'react-native';
+
+import { doubleTapFactor, isZoomed, movedBy, pinched } from '../../../entities/posterZoom';
 import type { Stage } from './useStage';
 
 export const ZOOM_STEP = 1.6;
@@ -6,8 +9,8 @@ export const ZOOM_STEP = 1.6;
 const SCROLL_STEP = 0.6;
 const WHEEL_DISTANCE_TO_DOUBLE = 300;
 
-export const DIRECTIONS = ['up', 'down', 'left', 'right'] as const;
-export type Direction = (typeof DIRECTIONS)[number];
+const DIRECTIONS = ['up', 'down', 'left', 'right'] as const;
+type Direction = (typeof DIRECTIONS)[number];
 
 type KeyEvent = { nativeEvent: { key: string } };
 type WheelEvent = {
@@ -16,12 +19,29 @@ type WheelEvent = {
 };
 
 /** One step of a keyboard or a screen reader. As with a finger, sideways turns the page unless zoomed. */
-export const stepTowards = (stage: Stage, direction: Direction): void => {
+const stepTowards = (stage: Stage, direction: Direction): void => {
   const across = Number(direction === 'right') - Number(direction === 'left');
   const down = Number(direction === 'down') - Number(direction === 'up');
   const { width, height } = stage.frame().viewport;
   if (across && !isZoomed(stage.scale.get())) stage.turnBy(across);
   else stage.glideBy({ x: -across * width * SCROLL_STEP, y: -down * height * SCROLL_STEP });
+};
+
+/**
+ * View props for VoiceOver and TalkBack. Activation toggles the zoom; left unhandled, it would arrive as a single tap
+ * and hide the controls.
+ */
+export const getScreenReaderProps = (stage: Stage, t: TFunction<'posters'>): AccessibilityProps => {
+  const toggleZoom = (): void => stage.zoomBy(doubleTapFactor(stage.scale.get()));
+  return {
+    accessibilityActions: [
+      { name: 'activate', label: t('toggleZoom') },
+      ...DIRECTIONS.map((name) => ({ name, label: t(`look.${name}`) })),
+    ],
+    onAccessibilityTap: toggleZoom,
+    onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
+      actionName === 'activate' ? toggleZoom() : stepTowards(stage, actionName as Direction),
+  };
 };
 
 /** View props for a keyboard and a mouse wheel, where the platform reports them. */

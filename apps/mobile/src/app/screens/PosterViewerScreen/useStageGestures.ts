@@ -42,8 +42,9 @@ export const useStageGestures = (stage: Stage, onTap: () => void, onDismiss: () 
   };
 
   const pinch = usePinchGesture({
-    // The point between the fingers leaps when one lands.
+    // The focal point is discontinuous when the pointer count changes.
     onTouchesDown: () => lastFocus.set(null),
+    onTouchesUp: () => lastFocus.set(null),
     onActivate: () => {
       drag.set('move');
       settle();

@@ -23,11 +23,18 @@ export const MissingBody = ({ announcement }: { announcement: Announcement }): R
       </View>
     );
   }
+  if (announcement.attachments.length > 0) {
+    return (
+      <AppText kind="label" color="secondaryText">
+        {t('onlyFiles')}
+      </AppText>
+    );
+  }
   return (
     <View style={styles.empty}>
-      <Magpie size={72} />
+      <Magpie size={88} />
       <AppText kind="label" color="secondaryText" style={styles.centred}>
-        {t(announcement.attachments.length > 0 ? 'onlyFiles' : 'noContent')}
+        {t('noContent')}
       </AppText>
     </View>
   );
@@ -35,6 +42,6 @@ export const MissingBody = ({ announcement }: { announcement: Announcement }): R
 
 const styles = StyleSheet.create({
   pending: { gap: 14, paddingVertical: 4 },
-  empty: { alignItems: 'center', gap: 10, paddingVertical: 12 },
+  empty: { alignItems: 'center', gap: 12, paddingVertical: 32 },
   centred: { textAlign: 'center' },
 });
