@@ -5,7 +5,7 @@ export type RecognisedLine = { text: string; confidence: number };
 const MIN_CONFIDENCE = 45;
 const HAS_A_WORD = /[가-힣] ?[가-힣]|\d[./월] ?\d|\d{3}/;
 const STRAY_MARKS = /(?<=^| )[ㄱ-ㅣㆍ|.,'"`=^、]+(?= |$)/g;
-const LABEL_BEFORE_A_DATE = /([가-힣]{2}) ?([가-힣]{2})(?=[\s:]{0,4}[~\d])/g;
+const LABEL_BEFORE_A_DATE = /([가-힣]{2}) ?([가-힣]{2})(?=[\s:.]{0,4}[~\d])/g;
 const DEADLINE_LABELS = ['신청', '접수', '모집', '지원', '제출', '공모', '응모', '등록'].flatMap((act) =>
   ['기간', '기한', '마감'].map((span) => act + span),
 );
@@ -39,5 +39,6 @@ export const tidyReading = (lines: RecognisedLine[]): string =>
       )
       .join('\n')
       .replace(/(?<=\)|:\d\d|\d[일시]) ?가지/g, '까지')
+      .replace(/['"](?=\d[월./])/g, '')
       .replace(LABEL_BEFORE_A_DATE, mendLabel),
   );

@@ -22,21 +22,24 @@ const DATE_FORMS = [
 ];
 const WEEKDAY = String.raw`\.?(?:,?[(\[](?<weekday2>[일월화수목금토日月火水木金土]|${WEEKDAY_NAME})(?:요일)?\.?(?:(?:[,/][가-힣]{1,6})?[)\]]|[,/]|(?=\d))|\([^()\d]{0,2}\)(?<!(?:마감|연장)\))|(?<weekday3>[일월화수목금토])(?:요일|(?=까지|오[전후]|[^가-힣]|$)))?\.?`;
 
-// With no month, only a weekday or `까지` shows that a word is a date.
-const NEAR_DATE = String.raw`(?<![월./~-])(?<day7>${DAY})일(?=\([일월화수목금토])|(?<relative>오늘|금일|내일|명일)(?=[오전후낮밤자정시분\d:]{0,9}까지)`;
+// A day with no month is a date only next to a weekday or a word such as `오는`.
+const NEAR_DATE = String.raw`(?:(?<![월./~-])(?=${DAY}일\([일월화수목금토])|(?<=이번달|오는|\(~))(?<day7>${DAY})일|(?<relative>오늘|금일|내일|명일)(?=[오전후낮밤자정시분\d:]{0,9}까지)`;
 
 export const ANY_DATE = new RegExp(String.raw`(?<![\da-z])(?:${DATE_FORMS.join('|')}|${NEAR_DATE})${WEEKDAY}`, 'g');
 
 /** The end of a range may be a bare day, as in `9. 22. ~ 24.` */
 export const RANGE_END = new RegExp(
-  String.raw`(?:${DATE_FORMS.join('|')}|(?<day6>${DAY})(?![:시월주]| ?[ap]\.?m)${ORDINAL}${NOT_A_QUANTITY}일?(?:,20\d\d)?)${WEEKDAY}`,
+  String.raw`(?:${DATE_FORMS.join('|')}|(?<day6>${DAY})(?![:시월주]| ?[ap]\.?m|[, ]\d\d?\.?\()${ORDINAL}${NOT_A_QUANTITY}일?(?:,20\d\d)?)${WEEKDAY}`,
   'y',
 );
 
 export const RANGE_MARK = /부터~?|~{1,2}|[-?](?!>)| ?(?:to|through|until|till)(?![a-z]) ?/y;
 
+/** Introduces a time in a remark after its date: `※ 접수시간: 평일 09:00~18:00`. */
+const TIME_LABEL = String.raw`(?:[-,(/[※*]{0,2}(?:(?:접수|신청|제출|납부|마감)(?:가능)?시간|평일|마감당?일)[:은]?){1,2}`;
+
 export const CLOCK = new RegExp(
-  String.raw`(?:까지|[,(\[【<]{1,2}\d\d?일간[)\]】>]?)?[,(/ ]{0,2}(?:(?:at|by) )?(?:(?:밤|낮)?(?<word>자정|정오|midnight|noon)|(?<before>오전|오후|낮|저녁|밤|[ap]m ?)?(?<hour>2[0-4]|(?:[01] ?)?\d)(?::(?<minute1>[0-5]\d)(?::\d\d)?[분시]?|시(?!간)(?:(?<minute2>[0-5]?\d)분|(?<half>반)(?!드시))?|(?= ?[ap]\.?m(?![a-z])))(?: ?(?<after>[ap])\.?m(?![a-z])\.?)?)(?:[ (]kst\)?)?`,
+  String.raw`(?:까지|[,(\[【<]{1,2}\d\d?일간[)\]】>]?)?(?:${TIME_LABEL})?[,(/[ ]{0,2}(?:(?:at|by) )?(?:(?:밤|낮)?(?<word>자정|정오|midnight|noon)|(?<before>오전|오후|낮|저녁|밤|[ap]m ?)?(?<hour>2[0-4]|(?:[01] ?)?\d)(?::(?<minute1>[0-5]\d)(?::\d\d)?[분시]?|시(?!간)(?:(?<minute2>[0-5]?\d)분|(?<half>반)(?!드시))?|(?= ?[ap]\.?m(?![a-z])))(?: ?(?<after>[ap])\.?m(?![a-z])\.?)?)(?:[ (]kst\)?)?`,
   'y',
 );
 
@@ -61,13 +64,13 @@ export const writtenDate = (found: Groups): WrittenDate => {
 };
 
 /** As `HH:mm`. Midnight closes the day that it is written on, so it is 23:59. */
-export const writtenTime = ({ word, before = '', after, hour, minute1, minute2, half }: Groups): string => {
+export const parseTime = ({ word, before = '', after, hour, minute1, minute2, half }: Groups): string => {
   if (word) return word === '정오' || word === 'noon' ? '12:00' : '23:59';
   const stated = numberIn(hour);
   if (stated === 24 || (stated === 12 && (before === '밤' || after === 'a'))) return '23:59';
   const morning = after === 'a' || /오전|am/.test(before);
-  // No office closes at three in the morning.
-  const afternoon = after === 'p' || /오후|저녁|밤|pm/.test(before) || (!morning && stated >= 1 && stated <= 6);
+  // A bare hour from 1 to 6 is in the afternoon. A zero-padded one is on the 24-hour clock.
+  const afternoon = after === 'p' || /오후|저녁|밤|pm/.test(before) || (!morning && /^[1-6]$/.test(hour!));
   const parts = [afternoon && stated < 12 ? stated + 12 : stated, minute1 ?? minute2 ?? (half ? 30 : 0)];
   return parts.map((part) => String(part).padStart(2, '0')).join(':');
 };

@@ -1,5 +1,5 @@
 import { type DayNumber, fallsOn, resolveDate } from './calendar';
-import { ANY_DATE, CLOCK, CLOCK_BEFORE, RANGE_END, RANGE_MARK, writtenDate, writtenTime } from './datePatterns';
+import { ANY_DATE, CLOCK, CLOCK_BEFORE, parseTime, RANGE_END, RANGE_MARK, writtenDate } from './datePatterns';
 
 /** A date or a range of dates, between `from` and `to` in squeezed text. */
 export type Period = {
@@ -18,7 +18,8 @@ export type Period = {
 const LEAD_LENGTH = 32;
 const LIMIT_BEFORE =
   /(?:~\(?|(?<![a-z])(?:by|until|till|through|later than|or before|due)(?: on | |(?: [\d:]{1,5} ?[apm.]{0,4}| noon| midnight)(?: ?on |,)))$/;
-const LIMIT_AFTER = /\)?(?:까지|\(?(?:접수|신청|모집|서류)?마감(?![일:])|이내|이?전까지|한(?![가-힣])|限)/y;
+const LIMIT_AFTER =
+  /\)?(?:까지|\(?(?:접수|신청|모집|서류)?마감(?![일:]|\d{1,4}[./년월]\d)|이내|이?전까지|한(?![가-힣])|限)/y;
 const OPENING_AFTER = /\)?부터|이후|기준|현재|시작|오픈/y;
 
 const matchAt = (pattern: RegExp, text: string, index: number): RegExpExecArray | null => {
@@ -28,7 +29,7 @@ const matchAt = (pattern: RegExp, text: string, index: number): RegExpExecArray 
 
 const endOf = (match: RegExpExecArray): number => match.index + match[0].length;
 
-/** A date with its time. Of hours such as `10:00~17:00` it keeps the last. */
+/** Reads one date and its time. For a time range such as `10:00~17:00`, `time` is the end. */
 const readMoment = (text: string, date: RegExpExecArray, near: DayNumber): Period | null => {
   const { relative } = date.groups!;
   const written = writtenDate(date.groups!);
@@ -44,8 +45,8 @@ const readMoment = (text: string, date: RegExpExecArray, near: DayNumber): Perio
     to: endOf(clock ?? date),
     firstDay: day,
     day,
-    time: clock && writtenTime(clock.groups!),
-    shape: lastClock ? 'range' : clock?.[0].startsWith('까지') ? 'limit' : 'single',
+    time: clock && parseTime(clock.groups!),
+    shape: (lastClock && !firstClock) || firstClock?.[0].startsWith('까지') ? 'limit' : 'single',
     weekdayAgrees: written.weekday === undefined ? null : fallsOn(day, written.weekday),
   };
 };
@@ -66,7 +67,7 @@ const readPeriod = (text: string, first: Period): Period => {
   const lead = text.slice(Math.max(0, first.from - LEAD_LENGTH), first.from);
   if (!limit && !LIMIT_BEFORE.test(lead)) return first;
   const clock = CLOCK_BEFORE.exec(lead);
-  return { ...first, to, shape: 'limit', time: first.time ?? (clock && !limit ? writtenTime(clock.groups!) : null) };
+  return { ...first, to, shape: 'limit', time: first.time ?? (clock && !limit ? parseTime(clock.groups!) : null) };
 };
 
 export const findPeriods = (text: string, posted: DayNumber): Period[] => {

@@ -10,11 +10,11 @@ export type Label = { kind: LabelKind; from: number; to: number };
 
 export const APPLY = '신청|접수|모집|제출|응모|공모|등록|납부|납입|수납|출품|투고|원서|예약|정정|철회';
 const TASK =
-  '입력|변경|취소|포기|조사|설문|응답|이수|동의|투표|평가|응시|추천|공고|입금|작성|회신|신고|가입|업로드|진단|상담|공모전|바구니|꾸러미|서류전형';
+  '입력|변경|취소|포기|조사|설문|응답|이수|동의|투표|평가|응시|추천|공고|입금|작성|회신|신고|가입|업로드|진단|상담|공모전|바구니|꾸러미|서류전형|이벤트';
 const SPAN = '기간|일정|일시|일자(?!리)|날짜|시기|기일';
 const LIMIT = '기한|시한|마감';
 const ASIDE = String.raw`(?:\([^()]{1,12}\))?`;
-const THEN_A_DATE = String.raw`${ASIDE}[\])>】]?(?:[:|]|[은는]?[-(]?(?=[~']|\d{1,4}[./년월-]))`;
+const THEN_A_DATE = String.raw`${ASIDE}[\])>】]?(?:[:|]|[은는]?[-(▶▷►]?(?=[~']|\d{1,4}[./년월-]))`;
 // "Within the period" and "may close early" speak of a deadline without introducing one.
 const NOT_IN_PASSING =
   '(?!내(?!용)|중(?![간국])|이[전후]|후(?!기)|전(?![체공형기학])|외(?!국)|시(?![험간행작상])|동안|엄수|준수|경과|종료|까지|합니|[에될됩되함])';
@@ -25,13 +25,14 @@ const OCCASION =
 
 /** Where several match at one place, the first wins. */
 const PATTERNS: [LabelKind, string][] = [
-  ['other', `${SOMEONE_ELSES}(?:${SPAN}|${LIMIT})?|(?:등록|작성)일(?![정시])`],
+  ['other', `${SOMEONE_ELSES}(?:${SPAN}|${LIMIT})?|(?:등록|작성)일(?![정시])|현장등록`],
   ['other', '(?:승인|유효|사용|이용|보관|상환|거치|반납|수령|[비금]지원)(?:기간|기한)'],
   [
     'apply',
-    `(?:${APPLY}|지원)(?:서|가능|연장|총|및[가-힣]{2,6}?)?${ASIDE}\\)?(?:${SPAN}|${LIMIT}|종료)(?:일시|일자|일|시간)?${NOT_IN_PASSING}`,
+    `(?:${APPLY}|지원)(?:서|가능|연장|총|및[가-힣]{2,6}?|[가-힣]{1,2}및)?${ASIDE}\\)?(?:${SPAN}|${LIMIT}|종료)(?:일시|일자|일|시간)?${NOT_IN_PASSING}`,
   ],
-  ['apply', `(?:${APPLY})(?:일|시간|안내|방법)?(?=${THEN_A_DATE})`],
+  ['apply', `(?:${APPLY}|(?<![가-힣])지원)(?:일|시간|안내|방법)?(?=${THEN_A_DATE})`],
+  ['apply', `(?:${TASK})(?:${LIMIT})일?(?=${THEN_A_DATE})`],
   [
     'task',
     `(?:${TASK})(?:참여|가능)?${ASIDE}(?:(?:기간|${LIMIT})${NOT_IN_PASSING}|(?<!평가|공고|변경)(?=${THEN_A_DATE}))`,

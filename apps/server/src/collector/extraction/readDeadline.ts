@@ -28,7 +28,7 @@ export const readDeadline = (notice: { title: string; body: string; postedOn: Ks
   const isCandidate = ({ weight, day, weekdayAgrees }: WeighedPeriod): boolean =>
     weight > WEIGHT.unknown && day >= posted && (day <= posted + MAX_DAYS_AHEAD || weekdayAgrees === true);
 
-  const bodyPeriods = weighBody(bodyText, findPeriods(bodyText, posted), titleText);
+  const bodyPeriods = weighBody(bodyText, findPeriods(bodyText, posted), { title: titleText, posted });
   const inBody = bodyPeriods.filter(isCandidate);
   const bodyDays = daysOf(inBody);
   const otherDays = daysOf(bodyPeriods.filter((period) => period.weight === WEIGHT.somethingElse));

@@ -2,18 +2,18 @@ import type { Topic } from '@kkachi/api';
 import { maxBy } from 'es-toolkit';
 
 import { squeeze } from './squeeze';
-import { CAMPUS_LIFE, NOT_A_SUBJECT, OPEN_CALL, TOPIC_WORDS } from './topicWords';
+import { BEFORE_A_FACILITY, CAMPUS_LIFE, NOT_A_SUBJECT, OPEN_CALL, TOPIC_WORDS } from './topicWords';
 
 const OPENING_LENGTH = 1500;
 const DISTINCT_BODY_WORDS = 3;
 
-const subjectOf = (text: string): string =>
+const getSubjectText = (text: string): string =>
   squeeze(text.normalize().slice(0, OPENING_LENGTH)).replace(NOT_A_SUBJECT, '/');
 
 /** The title and the body's headings speak first. Where they name no topic, the board does, and then the body's words. */
 export const readTopics = (notice: { boardName: string; title: string; body: string }): Topic[] => {
-  const title = subjectOf(notice.title);
-  const body = subjectOf(notice.body);
+  const title = getSubjectText(notice.title).replace(BEFORE_A_FACILITY, '');
+  const body = getSubjectText(notice.body);
   const board = squeeze(notice.boardName.normalize());
   const ofBoard = TOPIC_WORDS.filter((entry) => entry.board.test(board));
 

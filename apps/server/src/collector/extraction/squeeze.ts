@@ -13,7 +13,8 @@ export const squeeze = (text: string): string =>
   text
     .replace(FULL_WIDTH, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET))
     .replace(/[∼〜⁓˜]/g, '~')
-    .replace(/[‐-―−]/g, '-')
+    .replace(/[‐-―−ㅡ]/g, '-')
+    .replace(/[ㅣ│┃]/g, '|')
     .replace(/[‘’`′]/g, "'")
     .replace(LIST_NUMBER, (marker) => '•'.repeat(marker.length))
     .replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase())
