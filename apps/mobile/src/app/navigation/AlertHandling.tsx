@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useWatches } from '../queries/useWatches';
 import { useAccount } from '../stores/useAccount';
 import { useMissingPermission } from '../stores/useMissingPermission';
 
@@ -20,27 +21,35 @@ const useOpenOnTap = (): void => {
   );
 };
 
-/** Asks by a toast, which leaves the screen usable, whenever more alerts wait than when it last asked. */
-const useAskForPermission = (): void => {
+/** Asks in a toast, which leaves the screen usable, each time `waitingCount` exceeds its value at the last request. */
+const usePermissionToast = (): void => {
   const { t } = useTranslation('alerts');
   const { alerts, toasts } = useAccount();
-  const undecided = useMissingPermission('deadlines') === 'undecided';
-  const alertCount = useStore(alerts.alertCount);
-  const toastIsFree = useStore(toasts.store, ({ toast }) => toast === null);
-  const countWhenAsked = useRef(0);
+  const isUndecided = useMissingPermission('deadlines') === 'undecided';
+  const { watches } = useWatches();
+  // Bells and keywords count before any post matches, because a closed app cannot ask.
+  const watchCount = watches ? watches.bells.length + watches.keywords.length : 0;
+  const waitingCount = useStore(alerts.alertCount) + watchCount;
+  const visibleMessage = useStore(toasts.store, ({ toast }) => toast?.message);
+  const lastRequestedCount = useRef(0);
+  const message = t('permission.undecided.sentence');
 
   useEffect(() => {
-    if (!undecided || !toastIsFree || alertCount <= countWhenAsked.current) return;
-    countWhenAsked.current = alertCount;
+    if (!isUndecided || visibleMessage !== undefined || waitingCount <= lastRequestedCount.current) return;
+    lastRequestedCount.current = waitingCount;
     toasts.show({
-      message: t('permission.undecided.sentence'),
+      message,
       action: { label: t('permission.undecided.action'), onPress: () => void alerts.permission.seek('deadlines') },
     });
-  }, [undecided, toastIsFree, alertCount, alerts, toasts, t]);
+  }, [isUndecided, visibleMessage, waitingCount, message, alerts, toasts, t]);
+
+  useEffect(() => {
+    if (!isUndecided && visibleMessage === message) toasts.dismiss();
+  }, [isUndecided, visibleMessage, message, toasts]);
 };
 
 export const AlertHandling = (): ReactNode => {
   useOpenOnTap();
-  useAskForPermission();
+  usePermissionToast();
   return null;
 };

@@ -12,12 +12,15 @@ import type { AlertPorts, SystemNotification } from '../../repositories/alertPor
 import type { KeyValueStorage } from '../../repositories/storage';
 import { createDeviceStore } from '../../usecases/deviceStore';
 import { onNotifeeTap } from './notifeeEvents';
-import { notifeeMessage } from './notifeeMessage';
+import { buildNotification } from './notifeeMessage';
+
+// Before Android 13 there is no prompt, and only system settings can allow notifications again.
+const PERMISSION_PROMPT_API_LEVEL = 33;
 
 // Creating a channel again only renames it, which keeps it in the app's language.
-const withChannel = async (notification: SystemNotification): Promise<Notification> => {
+const prepareNotification = async (notification: SystemNotification): Promise<Notification> => {
   await notifee.createChannel({ ...notification.channel, importance: AndroidImportance.HIGH, sound: 'default' });
-  return notifeeMessage(notification);
+  return buildNotification(notification);
 };
 
 export const createPhoneAlertPorts = (storage: KeyValueStorage): AlertPorts => {
@@ -34,7 +37,8 @@ export const createPhoneAlertPorts = (storage: KeyValueStorage): AlertPorts => {
         const [{ authorizationStatus }] = await Promise.all([notifee.getNotificationSettings(), prompt.restored]);
         if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undecided';
         if (authorizationStatus === AuthorizationStatus.DENIED) {
-          return Platform.OS === 'android' && !prompt.getState().shown ? 'undecided' : 'denied';
+          const hasAndroidPrompt = Platform.OS === 'android' && Platform.Version >= PERMISSION_PROMPT_API_LEVEL;
+          return hasAndroidPrompt && !prompt.getState().shown ? 'undecided' : 'denied';
         }
         return (await notifee.isChannelBlocked(channel)) ? 'denied' : 'granted';
       },
@@ -42,9 +46,9 @@ export const createPhoneAlertPorts = (storage: KeyValueStorage): AlertPorts => {
         await notifee.requestPermission({ alert: true, sound: true, badge: false, carPlay: false });
         prompt.setState({ shown: true });
       },
-      show: async (notification) => void (await notifee.displayNotification(await withChannel(notification))),
+      show: async (notification) => void (await notifee.displayNotification(await prepareNotification(notification))),
       schedule: async (notification, timestamp) => {
-        await notifee.createTriggerNotification(await withChannel(notification), {
+        await notifee.createTriggerNotification(await prepareNotification(notification), {
           type: TriggerType.TIMESTAMP,
           timestamp,
           // Can be late, but an exact alarm is dropped without a permission that Android 14 withholds.

@@ -20,7 +20,7 @@ const inGroup = (channelId: string): NotificationAndroid => ({
   onlyAlertOnce: true,
 });
 
-export const notifeeMessage = ({
+export const buildNotification = ({
   id,
   announcementId,
   channel,
@@ -38,12 +38,15 @@ export const notifeeMessage = ({
     groupAlertBehavior: sounds ? AndroidGroupAlertBehavior.CHILDREN : AndroidGroupAlertBehavior.SUMMARY,
     style: { type: AndroidStyle.BIGTEXT, text: asText(body) },
   },
-  ios: { threadId: channel.id, ...(sounds && { sound: 'default' }) },
+  // A passive notification joins the list without lighting the screen.
+  ios: { threadId: channel.id, ...(sounds ? { sound: 'default' } : { interruptionLevel: 'passive' }) },
 });
 
+export const getSummaryId = (channelId: string): string => `summary-${channelId}`;
+
 /** Android stacks a group only while it has a summary. */
-export const groupSummary = (channelId: string): Notification => ({
-  id: `summary-${channelId}`,
+export const buildGroupSummary = (channelId: string): Notification => ({
+  id: getSummaryId(channelId),
   android: {
     ...inGroup(channelId),
     groupSummary: true,

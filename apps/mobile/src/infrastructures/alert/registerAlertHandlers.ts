@@ -23,6 +23,8 @@ export const registerAlertHandlers = ({ ready, session }: Pick<Services, 'ready'
     stopOnTerminate: false,
     startOnBoot: true,
     enableHeadless: true,
+    // Android then runs a fetch that came due offline when the network returns.
+    requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
   };
   // iOS refuses where the student has turned Background App Refresh off. Triggers ring all the same.
   BackgroundFetch.configure(options, refresh, finish).catch(() => undefined);
