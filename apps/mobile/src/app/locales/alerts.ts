@@ -12,7 +12,7 @@ export const alerts = {
     permission: {
       undecided: {
         status: '허용 필요',
-        sentence: '마감과 새 글을 제때 알려 드리려면 알림 허용이 필요해요',
+        sentence: '알림을 허용하면 마감과 새 글을 제때 알려 드려요',
         action: '알림 켜기',
       },
       denied: {
@@ -24,7 +24,8 @@ export const alerts = {
     deadlines: {
       heading: '마감 알림 · 오전 9시',
       leadDays: '알림 받을 날',
-      daysBefore_other: '{{count}}일 전',
+      dayCount_other: '{{count}}일 전',
+      daysBefore_other: '마감 {{count}}일 전',
       onTheDay: '당일',
       noLeadDays: '알림 받을 날을 하나 이상 골라 주세요',
       scope: { title: '알림 대상', saved: '저장한 공지만', savedAndSubscribed: '저장한 공지와 구독 게시판' },
@@ -33,9 +34,8 @@ export const alerts = {
       off: '꺼짐',
       bellCount_other: '게시판 {{count}}개',
       keywordCount_other: '키워드 {{count}}개',
-      howItArrives:
-        '앱이 열려 있으면 바로 알려 드려요. 닫혀 있을 때는 휴대폰이 다음에 앱을 깨울 때 알려 드려서 늦을 수 있어요.',
-      quietHours: '밤 10시부터 아침 8시까지는 울리지 않고, 8시부터 모아서 알려 드려요.',
+      howItArrives: '앱이 열려 있으면 바로 알려 드려요. 닫혀 있으면 휴대폰이 앱을 깨울 때까지 늦어질 수 있어요.',
+      quietHours: '밤 10시부터 아침 8시까지 올라온 글은 모아 두었다가 아침에 알려 드려요.',
     },
     bells: {
       heading: '구독 게시판',
@@ -44,9 +44,9 @@ export const alerts = {
     },
     keywords: {
       heading: '키워드 · {{count}}/{{max}}',
-      field: '키워드',
-      example: '예: 교환학생',
+      field: '키워드 입력',
       add: '추가',
+      addSuggestion: '‘{{keyword}}’ 추가',
       hint: '검색처럼 제목과 본문에서 찾아요',
       remove: '‘{{keyword}}’ 지우기',
       removed: '‘{{keyword}}’ 키워드를 지웠어요',
@@ -73,7 +73,7 @@ export const alerts = {
     permission: {
       undecided: {
         status: 'not allowed yet',
-        sentence: 'Kkachi needs your permission to tell you of deadlines and new posts in time',
+        sentence: 'Allow notifications to hear of deadlines and new posts in time',
         action: 'Turn on',
       },
       denied: {
@@ -84,7 +84,9 @@ export const alerts = {
     },
     deadlines: {
       heading: 'Deadline alerts · 9:00 KST',
-      leadDays: 'Days to be reminded',
+      leadDays: 'Remind me before the deadline',
+      dayCount_one: '{{count}} day',
+      dayCount_other: '{{count}} days',
       daysBefore_one: '{{count}} day before',
       daysBefore_other: '{{count}} days before',
       onTheDay: 'On the day',
@@ -109,9 +111,9 @@ export const alerts = {
     keywords: {
       heading: 'Keywords · {{count}}/{{max}}',
       field: 'Keyword',
-      example: 'For example: 장학',
       add: 'Add',
-      hint: 'Found in titles and bodies, as in Search',
+      addSuggestion: 'Add “{{keyword}}”',
+      hint: 'Matched in titles and bodies, as in Search. Most notices are in Korean.',
       remove: 'Remove “{{keyword}}”',
       removed: 'Removed “{{keyword}}”',
       undo: 'Undo',

@@ -27,37 +27,43 @@ export const BoardBells = ({ boards, bells }: { boards: Board[]; bells: BoardId[
     <Card heading={t('bells.heading')} footnote={none ? t('bells.none') : undefined}>
       {none && <CardRow label={t('bells.choose')} onPress={() => navigation.navigate('BoardPicker')} />}
       {boards.map((board) => (
-        <BellRow key={board.id} board={board} on={bells.includes(board.id)} />
+        <BellRow key={board.id} board={board} isEnabled={bells.includes(board.id)} />
       ))}
     </Card>
   );
 };
 
-const BellRow = ({ board, on }: { board: Board; on: boolean }): ReactNode => {
-  const { t, i18n } = useTranslation('alerts');
+const BellRow = ({ board, isEnabled }: { board: Board; isEnabled: boolean }): ReactNode => {
+  const { t, i18n } = useTranslation(['alerts', 'boards']);
   const styles = useStyles();
   const { watches, permission } = useAccount().alerts;
-  const missing = useMissingPermission('posts');
-  const rings = on && !missing;
+  const missingPermission = useMissingPermission('posts');
+  const canNotify = isEnabled && !missingPermission;
+  const statusLabels = [
+    !board.active && t('boards:inactive'),
+    isEnabled && missingPermission && t(`permission.${missingPermission}.status`),
+  ].filter(Boolean);
 
-  const toggle = (): void => {
-    watches.bells.choose(board.id, !on);
-    if (!on && missing === 'undecided') void permission.seek('posts');
+  const toggleBell = (): void => {
+    watches.bells.choose(board.id, !isEnabled);
+    if (!isEnabled && missingPermission === 'undecided') void permission.seek('posts');
   };
 
   return (
-    <Tappable role="switch" aria-checked={on} feedback="shade" style={styles.row} onPress={toggle}>
-      <AppText style={styles.name}>{localName(i18n.language, board.name, board.nameEn)}</AppText>
-      {on && missing && (
-        <AppText kind="label" color="secondaryText">
-          {t(`permission.${missing}.status`)}
-        </AppText>
-      )}
-      <View style={[styles.bell, rings && styles.ringing]}>
-        {rings ? (
+    <Tappable role="switch" aria-checked={isEnabled} feedback="shade" style={styles.row} onPress={toggleBell}>
+      <View style={styles.labels}>
+        <AppText>{localName(i18n.language, board.name, board.nameEn)}</AppText>
+        {statusLabels.length > 0 && (
+          <AppText kind="meta" color="secondaryText">
+            {statusLabels.join(' · ')}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.bell, canNotify && styles.activeBell]}>
+        {canNotify ? (
           <Icon of={BellRing} size={18} color="onAccent" />
         ) : (
-          <Icon of={on ? BellOff : Bell} size={18} color="secondaryText" />
+          <Icon of={isEnabled ? BellOff : Bell} size={18} color="secondaryText" />
         )}
       </View>
     </Tappable>
@@ -66,7 +72,7 @@ const BellRow = ({ board, on }: { board: Board; on: boolean }): ReactNode => {
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 16, paddingVertical: 9 },
-  name: { flex: 1 },
-  bell: { padding: 7, borderRadius: radius.pill, borderWidth: 1, borderColor: colors.divider },
-  ringing: { borderColor: colors.accent, backgroundColor: colors.accent },
+  labels: { flex: 1 },
+  bell: { padding: 8, borderRadius: radius.pill, backgroundColor: colors.ground },
+  activeBell: { backgroundColor: colors.accent },
 }));

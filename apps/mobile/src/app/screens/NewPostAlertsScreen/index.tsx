@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../../components/AppText';
 import { LoadFailure } from '../../components/LoadFailure';
 import { OfflineBar } from '../../components/OfflineBar';
 import { PermissionBanner } from '../../components/PermissionBanner';
@@ -15,6 +14,7 @@ import { useFollowedBoards } from '../../queries/useBoards';
 import { useWatches } from '../../queries/useWatches';
 import { useAccount } from '../../stores/useAccount';
 import { BoardBells } from './BoardBells';
+import { DeliveryNotes } from './DeliveryNotes';
 import { Keywords } from './Keywords';
 
 const MARGIN = 16;
@@ -31,7 +31,6 @@ export const NewPostAlertsScreen = ({ navigation }: ScreenProps<'NewPostAlerts'>
 };
 
 const Choices = (): ReactNode => {
-  const { t } = useTranslation('alerts');
   const { alerts, boards } = useAccount();
   const insets = useSafeAreaInsets();
   const { watches, error } = useWatches();
@@ -40,15 +39,14 @@ const Choices = (): ReactNode => {
   if (watches && followed.data) {
     return (
       <ScrollView
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.cards, { paddingBottom: insets.bottom + MARGIN }]}
       >
         <PermissionBanner channel="posts" />
+        <DeliveryNotes />
         <Keywords keywords={watches.keywords} />
         <BoardBells boards={followed.data} bells={watches.bells} />
-        <AppText kind="meta" color="secondaryText" style={styles.note}>
-          {t('posts.howItArrives')} {t('posts.quietHours')}
-        </AppText>
       </ScrollView>
     );
   }
@@ -58,12 +56,13 @@ const Choices = (): ReactNode => {
     <LoadFailure error={failure} onRetry={() => Promise.all([alerts.watches.list.refresh(), boards.list.refresh()])} />
   ) : (
     <Skeleton style={styles.cards}>
+      <Bone width="100%" height={110} />
       <Bone width="30%" height={14} />
-      <Bone width="100%" height={64} />
+      <Bone width="100%" height={112} />
       <Bone width="30%" height={14} />
       <Bone width="100%" height={196} />
     </Skeleton>
   );
 };
 
-const styles = StyleSheet.create({ cards: { gap: MARGIN, padding: MARGIN }, note: { paddingHorizontal: MARGIN } });
+const styles = StyleSheet.create({ cards: { gap: MARGIN, padding: MARGIN } });
