@@ -2,8 +2,17 @@ import './page.css';
 
 import { createRoot } from 'react-dom/client';
 
+import { DesktopLayout } from './panel/DesktopLayout';
 import { startPhone } from './phone/startPhone';
 
-const { apiUrl } = (await (await fetch('/addresses.json')).json()) as { apiUrl: string };
+// The desktop layout loads this same page in a phone-sized iframe, where the query does not match.
+const desktopQuery = matchMedia('(min-width: 840px) and (min-height: 500px)');
+desktopQuery.addEventListener('change', () => location.reload());
 
-createRoot(document.getElementById('root')!).render(await startPhone(apiUrl));
+const root = createRoot(document.getElementById('root')!);
+if (desktopQuery.matches) {
+  root.render(<DesktopLayout />);
+} else {
+  const { apiUrl } = (await (await fetch('/addresses.json')).json()) as { apiUrl: string };
+  root.render(await startPhone(apiUrl));
+}

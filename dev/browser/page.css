@@ -38,3 +38,13 @@ body {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone's scroll indicators take no layout space. */
+* {
+  scrollbar-width: none;
+}
+
+/* On a phone, a multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}

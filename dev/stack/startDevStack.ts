@@ -12,6 +12,8 @@ import express, { type RequestHandler } from 'express';
 import type { Campus } from '../campus/campus';
 import { CAMPUS_PATHS, campusSite } from '../campus/campusSite';
 import { writeCatalogue } from '../campus/catalogue';
+import { PANEL_PATH } from '../panel/contract';
+import { createPanelRouter } from '../panel/panelRouter';
 import { type DevSettings, urlAt } from './devSettings';
 import { close, findPort, listen } from './listen';
 import { createOutages, type Outages } from './outages';
@@ -74,6 +76,7 @@ export const startDevStack = async (options: StackOptions): Promise<DevStack> =>
     cleanups.push(server.stop);
 
     const stack = { apiUrl, devUrl, context: server.context, campus, outages, stop };
+    site.use(PANEL_PATH, createPanelRouter(stack));
     site.get('/addresses.json', (_request, response) => response.json({ apiUrl }));
     site.get('/favicon.ico', (_request, response) => response.sendStatus(204));
     if (webApp) site.use(webApp.handler);

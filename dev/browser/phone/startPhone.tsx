@@ -9,6 +9,7 @@ import { readingStandIn } from '../reading';
 import { signInStandIn } from '../signIn';
 import { permissions } from '../system/permissions';
 import { device, network } from './device';
+import { enableDragScrolling } from './dragScrolling';
 import { storage, vault } from './storage';
 import { followTextScale } from './textScale';
 
@@ -20,6 +21,7 @@ export const startPhone = async (apiUrl: string): Promise<ReactNode> => {
   // A phone has its fonts before the first layout.
   await Promise.all([...document.fonts].map((font) => font.load()));
   followTextScale();
+  enableDragScrolling();
 
   const world = { apiUrl, devUrl: location.origin, permissions };
   const [signIn, reading, alert] = [signInStandIn(world), readingStandIn(world), alertStandIn(world)];
