@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { MOTION_MS, radius } from '../styles/metrics';
 import { themedStyles } from '../styles/theme';
-import { AppText } from './AppText';
+import { LabelWithValue } from './LabelWithValue';
 import { Tappable, type TappableProps } from './Tappable';
 
 const KNOB = 24;
@@ -28,8 +28,7 @@ export const SwitchRow = ({ label, on, status, onChange, style, ...props }: Prop
       style={[styles.row, style]}
       onPress={() => onChange(!on)}
     >
-      <AppText style={styles.label}>{label}</AppText>
-      {status !== undefined && <AppText color="secondaryText">{status}</AppText>}
+      <LabelWithValue label={label} value={status} />
       <View style={[styles.track, on && styles.on]}>
         <Animated.View style={[styles.knob, sliding]} />
       </View>
@@ -39,7 +38,6 @@ export const SwitchRow = ({ label, on, status, onChange, style, ...props }: Prop
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 16, paddingVertical: 12 },
-  label: { flex: 1 },
   track: { width: KNOB + TRAVEL + 4, padding: 2, borderRadius: radius.pill, backgroundColor: colors.idleIcon },
   on: { backgroundColor: colors.accent },
   knob: { width: KNOB, height: KNOB, borderRadius: radius.pill, backgroundColor: colors.knob },

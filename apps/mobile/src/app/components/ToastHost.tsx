@@ -61,12 +61,15 @@ const useStyles = themedStyles((colors) => ({
   room: { justifyContent: 'flex-end', paddingHorizontal: SIDE_MARGIN, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
+    justifyContent: 'flex-end',
+    columnGap: 12,
     paddingHorizontal: 16,
     borderRadius: radius.card,
     backgroundColor: colors.toast,
   },
-  message: { flex: 1, paddingVertical: 14 },
-  action: { maxWidth: '45%', alignItems: 'flex-end', justifyContent: 'center' },
+  // The action wraps to a second line when it would leave the message less than `flexBasis`.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: '60%', paddingVertical: 14 },
+  action: { maxWidth: '100%', alignItems: 'flex-end', justifyContent: 'center' },
 }));

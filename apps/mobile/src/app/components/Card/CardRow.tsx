@@ -2,8 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { LabelWithValue } from '../LabelWithValue';
 import { Tappable } from '../Tappable';
 
 type Props = {
@@ -16,33 +16,22 @@ type Props = {
 };
 
 export const CardRow = ({ label, value, kind = 'link', disabled, onPress }: Props): ReactNode => {
-  const words = (
-    <View style={styles.words}>
-      <AppText color={kind === 'destructive' ? 'destructive' : 'text'} style={styles.text}>
-        {label}
-      </AppText>
-      {value !== undefined && (
-        <AppText color="secondaryText" style={styles.text}>
-          {value}
-        </AppText>
-      )}
-    </View>
+  const content = (
+    <LabelWithValue label={label} value={value} labelColor={kind === 'destructive' ? 'destructive' : 'text'} />
   );
 
   return onPress ? (
     <Tappable feedback="shade" disabled={disabled} style={styles.row} onPress={() => onPress()}>
-      {words}
+      {content}
       {kind === 'link' && <Icon of={ChevronRight} size={18} color="idleIcon" />}
     </Tappable>
   ) : (
     <View accessible style={styles.row}>
-      {words}
+      {content}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 16, paddingVertical: 13 },
-  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
-  text: { flexShrink: 1 },
 });
