@@ -10,6 +10,20 @@ export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
 
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+/** Replaces Drizzle's version, which never releases a connection whose BEGIN failed and so exhausts the pool. */
+const createTransactionRunner =
+  (pool: pg.Pool): Database['transaction'] =>
+  async (callback, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, ...DRIZZLE_OPTIONS }).transaction(callback, config);
+    } finally {
+      client.release();
+    }
+  };
+
 export const openDatabase = (connectionString: string, logger: Logger): Database => {
   const pool = new pg.Pool({
     connectionString,
@@ -19,9 +33,10 @@ export const openDatabase = (connectionString: string, logger: Logger): Database
     // Compiling a query takes far longer than running any of ours.
     onConnect: (client) => client.query('set jit = off'),
   });
-  // Unheard, a dropped connection would end the process. The pool opens a new one at the next query.
-  const noteLoss = (error: Error): void => logger.warn({ reason: error.message }, 'lost a database connection');
-  pool.on('error', noteLoss);
-  pool.on('connect', (client) => client.on('error', noteLoss));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  // An unhandled connection error would end the process. The pool opens a new one at the next query.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ reason: error.message }, 'lost a database connection');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return Object.assign(drizzle({ client: pool, ...DRIZZLE_OPTIONS }), { transaction: createTransactionRunner(pool) });
 };

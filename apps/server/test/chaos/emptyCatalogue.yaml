@@ -1,0 +1,2 @@
+university: { name: 시험대학교 }
+boards: []
