@@ -1,7 +1,7 @@
 export const saved = {
   ko: {
     save: '저장',
-    savedWithoutDeadline: '저장했어요. 마감일이 없어서 알림은 오지 않아요',
+    savedWithoutDeadline: '저장했어요\n마감일이 없어서 알림은 오지 않아요',
     setDeadline: '마감일 정하기',
     unsaved: '저장을 취소했어요',
     undo: '되돌리기',

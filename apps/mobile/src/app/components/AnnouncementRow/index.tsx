@@ -22,6 +22,7 @@ import { DeadlineBadge, spokenCountdown } from '../DeadlineBadge';
 import { Icon } from '../Icon';
 import { SaveStar } from '../SaveStar';
 import { Tappable } from '../Tappable';
+import { AppliedTag } from './AppliedTag';
 import { RowThumbnail } from './RowThumbnail';
 
 type Props = {
@@ -32,8 +33,8 @@ type Props = {
   title?: ReactNode;
   /** Under the title, as a search snippet is. */
   excerpt?: ReactNode;
-  /** One more tag beside the badge, such as "Applied". */
-  note?: string;
+  /** Adds the Applied tag, which only Calendar shows. */
+  applied?: boolean;
 };
 
 /** The one row of every list. It watches its own marks, so a change to one post draws that row alone. */
@@ -42,10 +43,10 @@ export const AnnouncementRow = memo(function AnnouncementRow({
   chosenTopics,
   title,
   excerpt,
-  note,
+  applied,
 }: Props): ReactNode {
   const { id, topics, attachments, posters } = announcement;
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useTranslation(['common', 'saved']);
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
@@ -62,7 +63,7 @@ export const AnnouncementRow = memo(function AnnouncementRow({
     boardName,
     postedOn,
     deadlineAt && spokenCountdown(t, daysLeft(deadlineAt, today)),
-    note,
+    applied && t('saved:applied'),
     topic,
     attachments.length > 0 && t('hasAttachment'),
     hasMemo && t('hasMemo'),
@@ -83,7 +84,7 @@ export const AnnouncementRow = memo(function AnnouncementRow({
               <AppText kind="meta" weight="semibold" color="secondaryText" numberOfLines={1} style={styles.board}>
                 {boardName}
               </AppText>
-              <AppText kind="meta" color="secondaryText">{` · ${postedOn}`}</AppText>
+              <AppText kind="meta" color="secondaryText" style={styles.postedOn}>{` · ${postedOn}`}</AppText>
             </View>
             <AppText testID="announcement-title" weight={unread ? 'semibold' : 'regular'} numberOfLines={3}>
               {title ?? announcement.title}
@@ -94,11 +95,7 @@ export const AnnouncementRow = memo(function AnnouncementRow({
         </View>
         <View style={styles.tags}>
           {deadlineAt !== null && <DeadlineBadge deadlineAt={deadlineAt} />}
-          {note !== undefined && (
-            <AppText kind="badge" weight="bold" color="accent" style={[styles.tag, styles.note]}>
-              {note}
-            </AppText>
-          )}
+          {applied && <AppliedTag />}
           <AppText kind="badge" color="secondaryText" style={styles.tag}>
             {topic}
           </AppText>
@@ -121,6 +118,7 @@ const useStyles = themedStyles((colors) => ({
   meta: { flexDirection: 'row', alignItems: 'center' },
   dot: { width: 6, height: 6, marginLeft: -12, marginRight: 6, borderRadius: 3, backgroundColor: colors.accent },
   board: { flexShrink: 1 },
+  postedOn: { flexShrink: 0 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, paddingRight: 36 },
   tag: {
     overflow: 'hidden',
@@ -129,7 +127,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.badge,
     backgroundColor: colors.fill,
   },
-  note: { backgroundColor: colors.accentTint },
   star: { position: 'absolute', right: 8, bottom: 2 },
   divider: { height: 1, marginHorizontal: SIDE_MARGIN, backgroundColor: colors.divider },
 }));

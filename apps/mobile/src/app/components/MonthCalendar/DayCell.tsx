@@ -13,8 +13,8 @@ import { Tappable } from '../Tappable';
 import { DeadlineMarkers } from './DeadlineMarkers';
 
 export const DAY_CELL_HEIGHT = 46;
-/** Seven columns cannot fit larger text on a 320 pt screen. */
-export const MAX_GRID_FONT_SCALE = 1.6;
+/** Larger two-digit days touch their neighbours on a 320 pt screen. */
+const MAX_GRID_FONT_SCALE = 1.6;
 
 type Props = { day: KstDay; items: Announcement[]; selected: boolean; disabled: boolean; onPress: () => void };
 
@@ -43,7 +43,7 @@ export const DayCell = ({ day, items, selected, disabled, onPress }: Props): Rea
       style={styles.cell}
       onPress={onPress}
     >
-      <View style={[styles.circle, isToday && styles.today, selected && styles.selected]}>
+      <View style={[styles.tile, isToday && styles.today, selected && styles.selected]}>
         <AppText
           weight={selected || isToday || items.length > 0 ? 'semibold' : 'regular'}
           color={selected ? 'onAccent' : unselectedColor}
@@ -51,26 +51,27 @@ export const DayCell = ({ day, items, selected, disabled, onPress }: Props): Rea
         >
           {Number(day.slice(-2))}
         </AppText>
+        <DeadlineMarkers
+          urgency={urgencyOf(daysBetween(today, day))}
+          outstandingCount={items.length - appliedCount}
+          hasApplied={appliedCount > 0}
+          selected={selected}
+        />
       </View>
-      <DeadlineMarkers
-        urgency={urgencyOf(daysBetween(today, day))}
-        outstandingCount={items.length - appliedCount}
-        hasApplied={appliedCount > 0}
-      />
     </Tappable>
   );
 };
 
 const useStyles = themedStyles((colors) => ({
   cell: { flexGrow: 1, minHeight: DAY_CELL_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  circle: {
+  tile: {
     overflow: 'hidden',
-    minWidth: 32,
-    minHeight: 32,
+    minWidth: 40,
     alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: 2,
-    borderRadius: radius.pill,
+    paddingTop: 8,
+    paddingBottom: 2,
+    borderRadius: radius.card,
   },
   today: { backgroundColor: colors.accentTint },
   selected: { backgroundColor: colors.accent },

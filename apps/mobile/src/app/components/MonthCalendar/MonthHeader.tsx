@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { KstMonth } from '../../../entities/kstMonth';
+import { MAX_BAR_FONT_SCALE } from '../../styles/metrics';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
@@ -18,7 +19,14 @@ export const MonthHeader = ({ month, onPressPrevious, onPressNext, onPressToday 
 
   return (
     <View style={styles.header}>
-      <AppText role="heading" aria-live="polite" kind="title" weight="bold" style={styles.title}>
+      <AppText
+        role="heading"
+        aria-live="polite"
+        kind="title"
+        weight="bold"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.title}
+      >
         {t('monthTitle', { year, month: monthName })}
       </AppText>
       {onPressToday && <Chip role="button" on={false} label={t('common:date.today')} onPress={onPressToday} />}

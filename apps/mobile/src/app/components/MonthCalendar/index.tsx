@@ -8,7 +8,7 @@ import Animated from 'react-native-reanimated';
 import type { ItemsByDay } from '../../../entities/deadlineCalendar';
 import { type KstMonth, listWeeks } from '../../../entities/kstMonth';
 import { AppText } from '../AppText';
-import { DAY_CELL_HEIGHT, DayCell, MAX_GRID_FONT_SCALE } from './DayCell';
+import { DAY_CELL_HEIGHT, DayCell } from './DayCell';
 import { MonthHeader } from './MonthHeader';
 import { useMonthPaging } from './useMonthPaging';
 
@@ -62,15 +62,8 @@ export const MonthCalendar = ({
       />
       <View aria-hidden style={styles.weekdays}>
         {t('date.weekdays', { returnObjects: true }).map((weekday) => (
-          <AppText
-            key={weekday}
-            kind="badge"
-            color="secondaryText"
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-            numberOfLines={1}
-            style={styles.weekday}
-          >
-            {weekday}
+          <AppText key={weekday} kind="badge" color="secondaryText" style={styles.weekday}>
+            {weekday.charAt(0)}
           </AppText>
         ))}
       </View>

@@ -2,7 +2,6 @@ import type { Announcement } from '@kkachi/api';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AnnouncementRow } from '../../components/AnnouncementRow';
@@ -15,19 +14,17 @@ type Props = { sections: { title: string; items: Announcement[] }[]; header?: Re
 
 const getEntryKey = (entry: Entry): string => (typeof entry === 'string' ? entry : entry.id);
 const getEntryType = (entry: Entry): string => (typeof entry === 'string' ? 'heading' : 'row');
+const renderEntry: ListRenderItem<Entry> = ({ item }) =>
+  typeof item === 'string' ? (
+    <SectionHeading title={item} />
+  ) : (
+    <AnnouncementRow announcement={item} applied={item.applied} />
+  );
 
 /** Omits the sections that have no items. */
 export const SavedSectionList = ({ sections, header }: Props): ReactNode => {
-  const { t } = useTranslation('saved');
   const listRef = useRef<FlashListRef<Entry>>(null);
   useScrollToTop(listRef);
-
-  const renderEntry: ListRenderItem<Entry> = ({ item }) =>
-    typeof item === 'string' ? (
-      <SectionHeading title={item} />
-    ) : (
-      <AnnouncementRow announcement={item} note={item.applied ? t('applied') : undefined} />
-    );
 
   return (
     <FlashList

@@ -32,7 +32,10 @@ export const CalendarScreen = (): ReactNode => {
       <UnderlineTabs
         tabs={[
           { key: 'month', label: t('monthTab') },
-          { key: 'saved', label: items.length > 0 ? `${t('savedTab')} ${items.length}` : t('savedTab') },
+          {
+            key: 'saved',
+            label: items.length > 0 ? t('savedTabWithCount', { itemCount: items.length }) : t('savedTab'),
+          },
         ]}
         current={view}
         onSelect={setView}
