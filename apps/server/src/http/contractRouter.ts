@@ -1,4 +1,4 @@
-import { contract, parseRequest, resolveRoute, type RouteKey, routeKeys } from '@kkachi/api';
+import { contract, parseRequest, resolveRoute, routeKeys } from '@kkachi/api';
 import { json, type RequestHandler, Router } from 'express';
 
 import { accountHandlers } from '../accounts/routes';
@@ -26,9 +26,9 @@ export const contractRouter = (context: Context, streams: EventStreams): Router 
     ...savedHandlers(context),
     ...memoHandlers(context),
     ...alertHandlers(context),
-  } as Partial<Record<RouteKey, (request: object) => Promise<object | void>>>;
+  };
 
-  const signedIn: RequestHandler[] = [
+  const requireSession: RequestHandler[] = [
     async (request, response, next) => {
       response.locals.session = await authenticate(request.headers.authorization);
       next();
@@ -41,10 +41,9 @@ export const contractRouter = (context: Context, streams: EventStreams): Router 
   const router = Router();
   for (const key of routeKeys) {
     const route = contract[key];
-    const handle = handlers[key];
-    const answer: RequestHandler = async (request, response, next) => {
-      if (!handle) return next();
-      const reply = await handle({ ...parseRequest(key, request), ...response.locals.session });
+    const handleRequest = handlers[key] as (request: object) => Promise<object | void>;
+    const sendReply: RequestHandler = async (request, response) => {
+      const reply = await handleRequest({ ...parseRequest(key, request), ...response.locals.session });
       // A phone's HTTP cache would keep one account's data for the next to find.
       response.setHeader('cache-control', 'no-store');
       if (!route.reply || !reply) return void response.status(204).end();
@@ -56,10 +55,12 @@ export const contractRouter = (context: Context, streams: EventStreams): Router 
     const { method, path } = resolveRoute(key, (name) => `:${name}`);
     router[method.toLowerCase() as Lowercase<typeof method>](
       path,
-      route.public ? [] : signedIn,
+      route.public ? [] : requireSession,
       route.body ? readBody : [],
-      answer,
+      sendReply,
     );
   }
-  return router.get('/events', ...signedIn, (_request, response) => streams.open(response.locals.session, response));
+  return router.get('/events', ...requireSession, (_request, response) =>
+    streams.open(response.locals.session, response),
+  );
 };

@@ -50,7 +50,8 @@ export const memoHandlers = (context: Context): Handlers<typeof memoRoutes> => {
         userId,
         announcementId: Number(params.announcementId),
         text: normalizeMemoText(body.text),
-        updatedAt: new Date(body.updatedAt),
+        // Drizzle cannot parse some dates before the Unix epoch, and one such row would break the whole list.
+        updatedAt: new Date(Math.max(Date.parse(body.updatedAt), 0)),
       });
       return presentMemo(winningRow);
     },

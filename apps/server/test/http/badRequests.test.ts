@@ -7,17 +7,24 @@ import { addFollower } from '../support/follower';
 import { addAnnouncement, addBoard } from '../support/records';
 import { startTestServer } from '../support/testServer';
 
-// "1" names a board and an announcement, so a sample request reaches the database with its other fields spoiled.
-const KNOWN = '1';
+// "1" names a board and an announcement, so a sample request reaches the database when another field is invalid.
+const KNOWN_ID = '1';
+
+const privateRouteKeys = routeKeys.filter((key) => !contract[key].public);
 
 let server;
 beforeAll(async () => {
   server = await startTestServer();
-  await addAnnouncement(server.context, await addBoard(server.context, { id: KNOWN }));
+  await addAnnouncement(server.context, await addBoard(server.context, { id: KNOWN_ID }));
 });
 afterAll(() => server.stop());
 
+// JSON.stringify overflows the stack at this depth, so `sendRequest` substitutes the text for the placeholder.
+const DEEP_JSON = '['.repeat(50_000) + ']'.repeat(50_000);
+const DEEP_JSON_PLACEHOLDER = '<deep>';
+
 const BAD_VALUES = [
+  DEEP_JSON_PLACEHOLDER,
   ...[null, true, -1, 0.5, 2 ** 31, Number.MAX_SAFE_INTEGER, 1e308, [], [null], {}, { toString: 1, length: 1e9 }],
   ...[
     '',
@@ -32,6 +39,7 @@ const BAD_VALUES = [
     '__proto__',
   ],
   ...['0000-01-01T00:00:00Z', '0001-01-01T00:00:00+23:59', '9999-12-31T23:59:59-23:59', '2027-02-30T00:00:00Z'],
+  ...['0020-01-01T00:00:00Z', '1800-01-01T00:00:00Z'],
 ];
 const BAD_BODIES = [
   '',
@@ -40,82 +48,105 @@ const BAD_BODIES = [
   '"text"',
   '\ufeff{}',
   '{"__proto__":{"a":1}}',
-  '['.repeat(50_000) + ']'.repeat(50_000),
+  DEEP_JSON,
   `{"a":"${'a'.repeat(200_000)}"}`,
+];
+const BAD_HEADERS = [
+  { 'content-encoding': 'gzip' },
+  { 'content-encoding': 'br' },
+  { 'content-encoding': 'unknown' },
+  { 'content-type': 'application/json; charset=euc-kr' },
+  { 'content-type': ';' },
 ];
 const BAD_ESCAPES = ['%', '%FF', '%ED%A0%80', '%00'];
 
 const SAMPLE_TEXTS = { 'date-time': '2027-03-10T03:00:00Z', uuid: '7a1f0c1e-8a55-4c1b-9a52-0d6b3e1f2a90' };
-const firstChoice = (schema) => (schema.anyOf ?? schema.oneOf ?? [schema])[0];
+const getFirstVariant = (schema) => (schema.anyOf ?? schema.oneOf ?? [schema])[0];
 
-const sampleOf = (choices) => {
-  const schema = firstChoice(choices);
-  if (schema.properties) return mapValues(pick(schema.properties, schema.required ?? []), sampleOf);
-  if (schema.items) return [sampleOf(schema.items)];
+const createSample = (choices) => {
+  const schema = getFirstVariant(choices);
+  if (schema.properties) return mapValues(pick(schema.properties, schema.required ?? []), createSample);
+  if (schema.items) return [createSample(schema.items)];
   return (
     schema.const ??
     schema.enum?.[0] ??
-    { string: SAMPLE_TEXTS[schema.format] ?? KNOWN, boolean: true }[schema.type] ??
+    { string: SAMPLE_TEXTS[schema.format] ?? KNOWN_ID, boolean: true }[schema.type] ??
     1
   );
 };
 
-/** The sample with one place in it, at any depth, holding one bad value. */
-const spoiled = (choices) => {
-  const schema = firstChoice(choices);
-  const anyWay = (inner) => [...BAD_VALUES, ...spoiled(inner)];
-  if (schema.items) return [...anyWay(schema.items).map((item) => [item]), Array(2).fill(sampleOf(schema.items))];
+/** Copies of the sample in which one field, at any depth, holds one bad value. */
+const generateMutations = (choices) => {
+  const schema = getFirstVariant(choices);
+  const listBadValues = (inner) => [...BAD_VALUES, ...generateMutations(inner)];
+  if (schema.items)
+    return [...listBadValues(schema.items).map((item) => [item]), Array(2).fill(createSample(schema.items))];
   return Object.entries(schema.properties ?? {}).flatMap(([name, field]) =>
-    anyWay(field).map((value) => ({ ...sampleOf(schema), [name]: value })),
+    listBadValues(field).map((value) => ({ ...createSample(schema), [name]: value })),
   );
 };
 
-const partsOf = (key) =>
+const getRequestSchemas = (key) =>
   mapValues(pick(contract[key], ['params', 'query', 'body']), (part) =>
     z.toJSONSchema(part, { io: 'input', unrepresentable: 'any' }),
   );
 
-const escape = (value) =>
+const encodeValue = (value) =>
   value?.escaped ?? encodeURIComponent(typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value));
 
-const send = async (key, { params, query = {}, body, rawBody = JSON.stringify(body) }, authorization) => {
-  const { method, path } = resolveRoute(key, (name) => escape(params[name]));
+const sendRequest = async (
+  key,
+  { params, query = {}, headers, body, rawBody = JSON.stringify(body) },
+  authorization,
+) => {
+  const { method, path } = resolveRoute(key, (name) => encodeValue(params[name]));
   const search = Object.entries(query)
-    .map(([name, value]) => `${name}=${escape(value)}`)
+    .map(([name, value]) => `${name}=${encodeValue(value)}`)
     .join('&');
-  const headers = { 'content-type': 'application/json', ...(authorization && { authorization }) };
-  const response = await fetch(`${server.url}${path}?${search}`, { method, headers, body: rawBody });
+  const response = await fetch(`${server.url}${path}?${search}`, {
+    method,
+    headers: { 'content-type': 'application/json', ...(authorization && { authorization }), ...headers },
+    body: rawBody?.replace(`"${DEEP_JSON_PLACEHOLDER}"`, DEEP_JSON),
+  });
   const text = await response.text();
   return { status: response.status, ...(!response.ok && errorReplySchema.parse(JSON.parse(text)).error) };
 };
 
 const signIn = async () => {
   const { token, follow } = await addFollower(server, 0);
-  await follow(KNOWN);
+  await follow(KNOWN_ID);
   return `Bearer ${token}`;
 };
 
 test.each(routeKeys)('%s never fails on a bad request', { timeout: 180_000 }, async (key) => {
-  const parts = partsOf(key);
-  const sample = mapValues(parts, sampleOf);
-  const badlyEscaped = (part) =>
+  const parts = getRequestSchemas(key);
+  const sample = mapValues(parts, createSample);
+  const listBadEscapes = (part) =>
     Object.keys(parts[part]?.properties ?? {}).flatMap((name) =>
       [...BAD_ESCAPES, `1&${name}=2`].map((escaped) => ({ [part]: { ...sample[part], [name]: { escaped } } })),
     );
   const changes = [
     {},
-    ...Object.entries(parts).flatMap(([part, schema]) => spoiled(schema).map((value) => ({ [part]: value }))),
-    ...['params', 'query'].flatMap(badlyEscaped),
+    ...Object.entries(parts).flatMap(([part, schema]) => generateMutations(schema).map((value) => ({ [part]: value }))),
+    ...['params', 'query'].flatMap(listBadEscapes),
+    ...BAD_HEADERS.map((headers) => ({ headers })),
     ...(key.startsWith('GET') ? [] : BAD_BODIES.map((rawBody) => ({ rawBody }))),
   ];
 
   let authorization = await signIn();
   for (const change of changes) {
-    let answer = await send(key, { ...sample, ...change }, authorization);
+    let reply = await sendRequest(key, { ...sample, ...change }, authorization);
     // An earlier request signed out or deleted the account.
-    if (answer.status === 401) answer = await send(key, { ...sample, ...change }, (authorization = await signIn()));
-    expect(answer.status, JSON.stringify(change).slice(0, 200)).not.toBe(500);
+    if (reply.status === 401)
+      reply = await sendRequest(key, { ...sample, ...change }, (authorization = await signIn()));
+    expect(reply.status, JSON.stringify(change).slice(0, 200)).not.toBe(500);
   }
+});
+
+// A sample that is refused would keep its mutations from reaching the handler.
+test.each(privateRouteKeys)('%s accepts its sample request', async (key) => {
+  const sample = mapValues(getRequestSchemas(key), createSample);
+  expect(await sendRequest(key, sample, await signIn())).toEqual({ status: contract[key].reply ? 200 : 204 });
 });
 
 test('only sign-in, the configuration and the health check are public', () => {
@@ -126,10 +157,10 @@ test('only sign-in, the configuration and the health check are public', () => {
   ]);
 });
 
-test.each([...routeKeys.filter((key) => !contract[key].public), 'GET /events'])('%s refuses a visitor', async (key) => {
-  const sample = key in contract ? mapValues(partsOf(key), sampleOf) : {};
+test.each([...privateRouteKeys, 'GET /events'])('%s refuses a visitor', async (key) => {
+  const sample = key in contract ? mapValues(getRequestSchemas(key), createSample) : {};
   for (const authorization of [undefined, 'Bearer', 'Bearer unknown', (await signIn()).replace('Bearer', 'Basic')]) {
-    expect(await send(key, sample, authorization)).toMatchObject({ status: 401, code: 'unauthorized' });
+    expect(await sendRequest(key, sample, authorization)).toMatchObject({ status: 401, code: 'unauthorized' });
   }
 });
 
@@ -152,5 +183,8 @@ test.each([
   ['body.ids', 400, 'PUT /reads', { body: { ids: [1] } }],
   ['over 131072 bytes', 413, 'PUT /reads', { rawBody: BAD_BODIES.at(-1) }],
 ])('a refusal names its cause: %s', async (cause, status, key, request) => {
-  expect(await send(key, request, await signIn())).toMatchObject({ status, message: expect.stringContaining(cause) });
+  expect(await sendRequest(key, request, await signIn())).toMatchObject({
+    status,
+    message: expect.stringContaining(cause),
+  });
 });

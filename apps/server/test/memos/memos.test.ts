@@ -83,6 +83,11 @@ test("clamps a future timestamp to the server's time", async () => {
   expect(await putMemo('fast clock', FAR_FUTURE)).toMatchObject({ text: 'fast clock', updatedAt: getTimestamp(0) });
 });
 
+test('clamps a timestamp before 1970 to the Unix epoch', async () => {
+  const { putMemo } = await createFixture();
+  expect((await putMemo('slow clock', '0020-01-01T00:00:00Z')).updatedAt).toBe('1970-01-01T00:00:00.000Z');
+});
+
 test('a clamped edit is stored as later than the version that it replaces', async () => {
   const { putMemo } = await createFixture();
   await putMemo('first');
