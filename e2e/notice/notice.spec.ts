@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from '../support';
+import { goBack } from '../support/feedPage';
 
 const HEADINGS = [
   'Kkachi is not affiliated with the university',
@@ -31,8 +32,8 @@ test('Detail and Settings open the full notice, which is available offline with 
   await expect(page.getByRole('button', { name: `Write to ${contact}` })).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
+  await goBack(page);
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: /unofficial/i }).click();
   await expect(page.getByRole('heading', { name: HEADINGS[0] })).toBeVisible();
