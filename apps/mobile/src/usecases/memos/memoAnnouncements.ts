@@ -1,5 +1,6 @@
 import { type Announcement, type AnnouncementId, announcementSchema } from '@kkachi/api';
 import { uniqBy } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand';
 
 import type { AccountScope } from '../account/accountScope';
 import { oneAtATime } from '../account/oneAtATime';
@@ -8,6 +9,7 @@ import type { Feed } from '../feed/feed';
 import type { MemoStore } from './memoStore';
 
 export type MemoAnnouncements = {
+  cache: StoreApi<Announcement[]>;
   restored: Promise<void>;
   findAnnouncement: (id: AnnouncementId) => Announcement | undefined;
   /** Caches an announcement whose memo may not have reached the server yet. */
@@ -17,18 +19,16 @@ export type MemoAnnouncements = {
 /** Caches the announcements that have a memo on the device, so that they open offline. */
 export const createMemoAnnouncements = (scope: AccountScope, feed: Feed, store: MemoStore): MemoAnnouncements => {
   const slot = scope.storage.listSlot('memoAnnouncements', announcementSchema);
+  const cache = createStore<Announcement[]>(() => []);
   // The server omits an announcement that was taken down, so a missing id is requested only once.
   let omittedIds: AnnouncementId[] = [];
-  let announcements: Announcement[] = [];
   let isStale = false;
 
-  const restored = slot.read().then((storedAnnouncements = []) => {
-    announcements = storedAnnouncements;
-  });
+  const restored = slot.read().then((announcements = []) => cache.setState(announcements, true));
   const findAnnouncement = (id: AnnouncementId): Announcement | undefined =>
-    announcements.find((announcement) => announcement.id === id);
-  const setAnnouncements = (nextAnnouncements: Announcement[]): void => {
-    announcements = nextAnnouncements;
+    cache.getState().find((announcement) => announcement.id === id);
+  const setAnnouncements = (announcements: Announcement[]): void => {
+    cache.setState(announcements, true);
     void slot.write(announcements);
   };
 
@@ -47,7 +47,7 @@ export const createMemoAnnouncements = (scope: AccountScope, feed: Feed, store: 
     if (!reply) return;
     const { queuedEdits, conflicts } = store.getState();
     const localIds = [...queuedEdits, ...conflicts].map((edit) => edit.announcementId);
-    const localAnnouncements = announcements.filter(({ id }) => localIds.includes(id));
+    const localAnnouncements = cache.getState().filter(({ id }) => localIds.includes(id));
     setAnnouncements(uniqBy([...reply.items, ...localAnnouncements], ({ id }) => id));
     omittedIds = missingIds.filter((id) => !findAnnouncement(id));
     isStale = false;
@@ -56,17 +56,18 @@ export const createMemoAnnouncements = (scope: AccountScope, feed: Feed, store: 
   store.subscribe((state, previous) => state.serverMemos !== previous.serverMemos && void refreshIfNeeded());
   scope.live.onResync(refreshIfNeeded);
   feed.onChanges((changes) => {
-    if (announcements.length === 0) return;
-    setAnnouncements(patchAnnouncements(announcements, changes));
+    if (cache.getState().length === 0) return;
+    setAnnouncements(patchAnnouncements(cache.getState(), changes));
     isStale ||= !changes.complete;
     void refreshIfNeeded();
   });
 
   return {
+    cache,
     restored,
     findAnnouncement,
     addAnnouncement: (announcement) => {
-      if (!findAnnouncement(announcement.id)) setAnnouncements([...announcements, announcement]);
+      if (!findAnnouncement(announcement.id)) setAnnouncements([...cache.getState(), announcement]);
     },
   };
 };

@@ -10,8 +10,19 @@ import { createMemoStore } from './memoStore';
 import { createServerClock } from './serverClock';
 import { createServerMemos } from './serverMemos';
 
+const TOAST_TITLE_MAX_LENGTH = 16;
+
+const truncateTitle = (title: string): string => {
+  const characters = Array.from(title);
+  return characters.length > TOAST_TITLE_MAX_LENGTH
+    ? `${characters.slice(0, TOAST_TITLE_MAX_LENGTH).join('')}…`
+    : title;
+};
+
 export type Memos = {
   store: StoreApi<MemoState>;
+  /** May still hold an announcement whose memo was deleted. */
+  announcementCache: StoreApi<Announcement[]>;
   /** The device's copy of an announcement that has a memo. */
   findAnnouncement: (id: AnnouncementId) => Announcement | undefined;
   /** Writes `text` to the device at once, and sends it after the debounce. Requires `restored` in the store. */
@@ -62,7 +73,9 @@ export const createMemos = (scope: AccountScope, feed: Feed): Memos => {
   const reportConflict = (conflict: MemoEdit): void => {
     const title = announcements.findAnnouncement(conflict.announcementId)?.title;
     toasts.show({
-      message: title ? i18n.t('memos:conflict.toastWithTitle', { title }) : i18n.t('memos:conflict.toast'),
+      message: title
+        ? i18n.t('memos:conflict.toastWithTitle', { title: truncateTitle(title) })
+        : i18n.t('memos:conflict.toast'),
       action: { label: i18n.t('memos:conflict.restore'), onPress: () => restoreConflict(conflict) },
     });
   };
@@ -73,6 +86,7 @@ export const createMemos = (scope: AccountScope, feed: Feed): Memos => {
 
   return {
     store,
+    announcementCache: announcements.cache,
     findAnnouncement: announcements.findAnnouncement,
     editMemo: (announcement, text) => {
       queueEdit(announcement.id, text);
