@@ -33,7 +33,7 @@ const useStyles = themedStyles((colors) => ({
     paddingBottom: 4,
     paddingHorizontal: 20,
     borderRadius: radius.card,
-    backgroundColor: colors.viewerControl,
+    backgroundColor: colors.toast,
   },
   message: { textAlign: 'center' },
   retry: { alignItems: 'center', justifyContent: 'center' },

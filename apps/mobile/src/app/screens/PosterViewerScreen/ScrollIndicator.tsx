@@ -30,7 +30,7 @@ export const ScrollIndicator = ({ frame, stage }: { frame: Frame; stage: Stage }
 };
 
 const useStyles = themedStyles((colors) => ({
-  // A light fill with a dark border is visible on any poster.
+  // A dark fill with a light border is visible on any poster.
   indicator: {
     position: 'absolute',
     top: 0,
@@ -39,8 +39,8 @@ const useStyles = themedStyles((colors) => ({
     height: INDICATOR_HEIGHT,
     borderRadius: radius.pill,
     borderWidth: 1,
-    borderColor: colors.scrim,
-    backgroundColor: colors.onViewer,
+    borderColor: colors.onViewer,
+    backgroundColor: colors.viewerControl,
     pointerEvents: 'none',
   },
 }));
