@@ -72,3 +72,10 @@ export const sendNewsAlerts = ({ db, now }: Context): Promise<void> =>
       awaitingBody: sql`array(select ${id} from ${announcements} where ${changed} and ${awaitsBody(instant)})`,
     });
   });
+
+/** Tells open apps to fetch the new-post alerts that their outboxes held during the quiet hours. */
+export const hintHeldPosts = async ({ db, now }: Context): Promise<void> => {
+  const students = sql`(select user_id from ${sentAlerts}
+    where kind = 'post' and outboxes <> '{}' and sent_at > ${now()}::timestamptz - ${NEWS_LIFETIME})`;
+  await db.execute(hintAlerts(students));
+};

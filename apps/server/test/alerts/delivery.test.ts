@@ -3,6 +3,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { alertJobs } from '../../src/alerts/jobs';
 import { sendMorningAlerts, sendMorningIfDue } from '../../src/alerts/morning';
+import { hintHeldPosts } from '../../src/alerts/news';
 import { deviceTokens, sentAlerts } from '../../src/db/schema/alerts';
 import { HINT_CHANNEL } from '../../src/events/publish';
 import { startWorker } from '../../src/jobs/startWorker';
@@ -10,7 +11,7 @@ import { addAnnouncement } from '../support/records';
 import { at, useCampus } from './campus';
 
 const campus = useCampus();
-const PATIENCE = { timeout: 30_000 };
+const POLL_OPTIONS = { timeout: 30_000 };
 
 const studentWithDeadline = async (day = 1) => {
   const student = await campus.addStudent();
@@ -18,11 +19,32 @@ const studentWithDeadline = async (day = 1) => {
   return student;
 };
 
-const ownConnection = async () => {
+const openConnection = async () => {
   const connection = await campus.server.db.$client.connect();
   onTestFinished(() => connection.release(true));
   return connection;
 };
+
+const recordHintedUserIds = async () => {
+  const userIds: string[] = [];
+  const listener = await openConnection();
+  listener.on('notification', ({ payload }) => userIds.push(...JSON.parse(payload!).userIds));
+  await listener.query(`listen ${HINT_CHANNEL}`);
+  return userIds;
+};
+
+test('the end of the quiet hours hints only the students with a held post', async () => {
+  const student = await campus.addStudent();
+  await campus.addStudent();
+  await student.api('PUT /bells/{boardId}', { params: { boardId: campus.boardId } });
+  await campus.reach(0, '23:00');
+  await campus.post();
+  await campus.reach(1, '08:00');
+
+  const hintedUserIds = await recordHintedUserIds();
+  await hintHeldPosts(campus.server.context);
+  await expect.poll(() => hintedUserIds, POLL_OPTIONS).toEqual([student.userId]);
+});
 
 describe('the morning job', () => {
   test('sends once under two workers and a rerun', async () => {
@@ -43,13 +65,13 @@ describe('the morning job', () => {
   test('is done by the next run when its worker is killed half-way', async () => {
     const { db, context } = campus.server;
     const student = await studentWithDeadline();
-    const blocker = await ownConnection();
+    const blocker = await openConnection();
     await blocker.query('begin; lock table sent_alerts');
     campus.server.setTime(at(0, '09:00'));
     const outcome = sendMorningIfDue(context).catch(() => 'killed');
     const killBlocked = sql`select pg_terminate_backend(pid) from pg_stat_activity
       where datname = current_database() and wait_event_type = 'Lock' and backend_type = 'client backend'`;
-    await expect.poll(async () => (await db.execute(killBlocked)).rowCount, PATIENCE).toBe(1);
+    await expect.poll(async () => (await db.execute(killBlocked)).rowCount, POLL_OPTIONS).toBe(1);
     expect(await outcome).toBe('killed');
     await blocker.query('rollback');
 
@@ -72,12 +94,9 @@ describe('the morning job', () => {
       with students as (insert into users (provider, auth_subject, created_at)
         select 'kakao', n, now() from generate_series(1, 400) n returning id)
       insert into saved_items (user_id, announcement_id, saved_at) select id, ${id}, now() from students`);
-    const hinted: string[] = [];
-    const listener = await ownConnection();
-    listener.on('notification', ({ payload }) => hinted.push(...JSON.parse(payload!).userIds));
-    await listener.query(`listen ${HINT_CHANNEL}`);
+    const hintedUserIds = await recordHintedUserIds();
     await campus.reach(0);
-    await expect.poll(() => new Set(hinted).size, PATIENCE).toBe(400);
+    await expect.poll(() => new Set(hintedUserIds).size, POLL_OPTIONS).toBe(400);
   });
 
   test('prunes the ledger after 60 days', async () => {
@@ -95,9 +114,9 @@ describe('the morning job', () => {
     campus.server.setTime(at(0, '11:00'));
     onTestFinished((await startWorker(campus.server.context, [alertJobs])).stop);
     const dueKinds = async () => (await student.api('GET /alerts')).due.map((alert) => alert.kind).sort();
-    await expect.poll(dueKinds, PATIENCE).toEqual(['reminder']);
+    await expect.poll(dueKinds, POLL_OPTIONS).toEqual(['reminder']);
     await addAnnouncement(campus.server.context, campus.boardId);
-    await expect.poll(dueKinds, PATIENCE).toEqual(['post', 'reminder']);
+    await expect.poll(dueKinds, POLL_OPTIONS).toEqual(['post', 'reminder']);
   });
 });
 
