@@ -7,6 +7,7 @@ import {
 import { escape } from 'es-toolkit/string';
 import { Platform } from 'react-native';
 
+import { palette } from '../../app/styles/palette';
 import type { SystemNotification } from '../../repositories/alertPorts';
 
 // Android reads a notification's words as HTML, and titles often hold <brackets>.
@@ -16,6 +17,7 @@ const inGroup = (channelId: string): NotificationAndroid => ({
   channelId,
   groupId: channelId,
   smallIcon: 'ic_notification',
+  color: palette.light.accent,
   pressAction: { id: 'default' },
   onlyAlertOnce: true,
 });
