@@ -215,6 +215,13 @@ describe('cached announcements', () => {
     expect(fixture.device.memos.findAnnouncement(fixture.announcement.id).title).toBe('edited');
   });
 
+  test('evicts the announcement of a deleted memo', async () => {
+    const { device, announcement, typeText } = await createSyncedMemo();
+    typeText('');
+    await device.memos.flush();
+    expect(device.memos.findAnnouncement(announcement.id)).toBeUndefined();
+  });
+
   test('follows a takedown', async () => {
     const fixture = await createSyncedMemo();
     await applyChange(fixture, { hidden: true });

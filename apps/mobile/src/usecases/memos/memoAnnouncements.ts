@@ -1,7 +1,8 @@
 import { type Announcement, type AnnouncementId, announcementSchema } from '@kkachi/api';
-import { uniqBy } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 
+import { type MemoState, selectHasMemo } from '../../entities/memoState';
 import type { AccountScope } from '../account/accountScope';
 import { oneAtATime } from '../account/oneAtATime';
 import { patchAnnouncements } from '../feed/announcementQueries';
@@ -53,7 +54,18 @@ export const createMemoAnnouncements = (scope: AccountScope, feed: Feed, store: 
     isStale = false;
   });
 
-  store.subscribe((state, previous) => state.serverMemos !== previous.serverMemos && void refreshIfNeeded());
+  // The server stops reporting changes to an announcement once its memo is deleted, so the copy would go stale.
+  const evictDeleted = (state: MemoState): void => {
+    const isDeleted = ({ id }: Announcement): boolean => id in state.serverMemos && !selectHasMemo(state, id);
+    const [deleted, remaining] = partition(cache.getState(), isDeleted);
+    if (deleted.length > 0) setAnnouncements(remaining);
+  };
+
+  store.subscribe((state, previous) => {
+    if (state.serverMemos === previous.serverMemos) return;
+    evictDeleted(state);
+    void refreshIfNeeded();
+  });
   scope.live.onResync(refreshIfNeeded);
   feed.onChanges((changes) => {
     if (cache.getState().length === 0) return;

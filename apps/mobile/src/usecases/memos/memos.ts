@@ -21,7 +21,7 @@ const truncateTitle = (title: string): string => {
 
 export type Memos = {
   store: StoreApi<MemoState>;
-  /** May still hold an announcement whose memo was deleted. */
+  /** Holds an announcement until the server has acknowledged the deletion of its memo. */
   announcementCache: StoreApi<Announcement[]>;
   /** The device's copy of an announcement that has a memo. */
   findAnnouncement: (id: AnnouncementId) => Announcement | undefined;
