@@ -2,6 +2,7 @@ const languageNames = { ko: '한국어', en: 'English' };
 
 export const settings = {
   ko: {
+    section: { display: '화면', about: '앱 정보', account: '계정' },
     subscriptions: '구독 게시판',
     boardCount_zero: '없음',
     boardCount_other: '{{count}}개',
@@ -30,12 +31,14 @@ export const settings = {
     update: {
       title: '업데이트가 필요해요',
       hint: '까치를 계속 쓰려면 새 버전을 받아 주세요.\n구독, 저장한 공지, 메모는 그대로 있어요.',
-      versions: '지금 버전 {{appVersion}} · {{requiredVersion}} 이상 필요',
+      installedVersion: '지금 버전',
+      requiredVersion: '최소 버전',
       openStore: '스토어에서 업데이트',
       storeFailed: '스토어를 열지 못했어요. 스토어에서 까치를 검색해 주세요',
     },
   },
   en: {
+    section: { display: 'Display', about: 'About', account: 'Account' },
     subscriptions: 'Subscriptions',
     boardCount_zero: 'None',
     boardCount_one: '{{count}} board',
@@ -68,7 +71,8 @@ export const settings = {
     update: {
       title: 'Update required',
       hint: 'Get the new version to keep using Kkachi. Your subscriptions, saved announcements and memos are safe.',
-      versions: 'You have {{appVersion}} · {{requiredVersion}} or later is needed',
+      installedVersion: 'Installed',
+      requiredVersion: 'Required',
       openStore: 'Update in the store',
       storeFailed: 'The store could not be opened. Search for Kkachi there',
     },

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -5,10 +6,11 @@ import { CardRow } from '../../components/Card/CardRow';
 import { OptionRow } from '../../components/OptionRow';
 import { Sheet } from '../../components/Sheet';
 
-type Props<Choice> = {
+type Props<Choice extends string> = {
   title: string;
   choices: readonly Choice[];
   chosen: Choice;
+  icons?: Record<Choice, LucideIcon>;
   labelOf: (choice: Choice) => string;
   onChoose: (choice: Choice) => void;
 };
@@ -18,6 +20,7 @@ export const ChoiceRow = <Choice extends string>({
   title,
   choices,
   chosen,
+  icons,
   labelOf,
   onChoose,
 }: Props<Choice>): ReactNode => {
@@ -37,6 +40,7 @@ export const ChoiceRow = <Choice extends string>({
             <OptionRow
               key={choice}
               role="radio"
+              icon={icons?.[choice]}
               label={labelOf(choice)}
               checked={choice === chosen}
               onPress={() => choose(choice)}

@@ -1,4 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import Moon from 'lucide-react-native/icons/moon';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sun from 'lucide-react-native/icons/sun';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -16,6 +19,8 @@ import { useServices } from '../../stores/useServices';
 import { AccountCard } from './AccountCard';
 import { AlertSettings } from './AlertSettings';
 import { ChoiceRow } from './ChoiceRow';
+
+const THEME_ICONS = { system: Smartphone, light: Sun, dark: Moon };
 
 export const SettingsScreen = (): ReactNode => {
   const { t } = useTranslation(['settings', 'common']);
@@ -39,10 +44,11 @@ export const SettingsScreen = (): ReactNode => {
           />
         </Card>
         <AlertSettings />
-        <Card>
+        <Card heading={t('section.display')}>
           <ChoiceRow
             title={t('theme.title')}
             choices={THEME_CHOICES}
+            icons={THEME_ICONS}
             chosen={theme}
             labelOf={(choice) => t(`theme.${choice}`)}
             onChoose={(choice) => preferences.setState({ theme: choice })}
@@ -54,6 +60,8 @@ export const SettingsScreen = (): ReactNode => {
             labelOf={(choice) => t(`language.${choice}`)}
             onChoose={(choice) => preferences.setState({ language: choice })}
           />
+        </Card>
+        <Card heading={t('section.about')}>
           <CardRow label={t('notice')} onPress={() => navigation.navigate('Notice')} />
           <CardRow label={t('licences.title')} onPress={() => navigation.navigate('Licences')} />
         </Card>

@@ -1,15 +1,16 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { FootBar } from '../../components/FootBar';
-import { MascotMessage } from '../../components/MascotMessage';
+import { Magpie } from '../../components/Magpie';
 import { useServices } from '../../stores/useServices';
 import { SIDE_MARGIN } from '../../styles/metrics';
+import { VersionComparison } from './VersionComparison';
 
 export const UpdateScreen = ({ requiredVersion }: { requiredVersion: string }): ReactNode => {
   const { t } = useTranslation('settings', { keyPrefix: 'update' });
@@ -21,10 +22,16 @@ export const UpdateScreen = ({ requiredVersion }: { requiredVersion: string }): 
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <MascotMessage title={t('title')} hint={t('hint')} />
-      <AppText kind="meta" color="secondaryText" style={styles.versions}>
-        {t('versions', { appVersion, requiredVersion })}
-      </AppText>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <Magpie size={144} />
+        <AppText role="heading" kind="headline" style={styles.title}>
+          {t('title')}
+        </AppText>
+        <AppText color="secondaryText" style={styles.hint}>
+          {t('hint')}
+        </AppText>
+        <VersionComparison appVersion={appVersion} requiredVersion={requiredVersion} />
+      </ScrollView>
       <FootBar>
         <ActionButton label={t('openStore')} icon={ArrowUpRight} onPress={openStore} />
       </FootBar>
@@ -34,5 +41,7 @@ export const UpdateScreen = ({ requiredVersion }: { requiredVersion: string }): 
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  versions: { paddingHorizontal: SIDE_MARGIN, paddingVertical: 12, textAlign: 'center' },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: SIDE_MARGIN },
+  title: { marginTop: 12, textAlign: 'center' },
+  hint: { maxWidth: 340, textAlign: 'center' },
 });

@@ -14,7 +14,7 @@ export const AccountCard = (): ReactNode => {
   const online = useOnline();
 
   return (
-    <Card footnote={online ? undefined : t('deletion.offline')}>
+    <Card heading={t('section.account')} footnote={online ? undefined : t('deletion.offline')}>
       <CardRow label={t('signedInWith')} value={t(`provider.${provider}`)} />
       <SignOutRow />
       <DeleteAccountRow disabled={!online} />
