@@ -72,9 +72,11 @@ export const startMockApi = (apiUrl = MOCK_API_URL) => {
       return { token };
     },
     revokeSessions: () => database.sessions.clear(),
-    /** Makes a route respond with a 500 until `restoreRoutes` is called. */
-    failRoute: (key: RouteKey) =>
-      server.use(createRoute(key, () => createErrorResponse(new ApiError(500, 'internal', `${key} was set to fail`)))),
+    /** Makes a route respond with `status` until `restoreRoutes` is called. */
+    failRoute: (key: RouteKey, status = 500) =>
+      server.use(
+        createRoute(key, () => createErrorResponse(new ApiError(status, 'injected', `${key} was set to fail`))),
+      ),
     restoreRoutes: () => server.resetHandlers(),
     stop: () => server.close(),
   };

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { mockApi, pressByRole, renderApp, renderSignedInApp } from './renderApp';
 
@@ -32,6 +33,17 @@ test('a credential that the API rejects shows the sign-in error', async () => {
   expect(await screen.findByText('Sign-in failed, try again')).toBeOnTheScreen();
 });
 
+test('the sign-in buttons unlock when the app loses focus to a provider that never responds', async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
+  const { signInProviders } = renderApp();
+  signInProviders.naver.authorize.mockReturnValue(new Promise(() => {}));
+  await pressByRole('button', 'Sign in with Naver');
+
+  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener('inactive');
+
+  expect(await screen.findByRole('button', { name: 'Sign in with Naver', busy: false })).toBeOnTheScreen();
+});
+
 test('a returning student without subscriptions is offered the board picker', async () => {
   await renderSignedInApp([]);
 
@@ -56,6 +68,60 @@ test('a 401 returns to Sign-in and says why', async () => {
   mockApi.revokeSessions();
 
   expect(await screen.findByText('Your session ended. Sign in again')).toBeOnTheScreen();
+});
+
+describe('account deletion', () => {
+  let api;
+
+  beforeEach(async () => {
+    api = await renderSignedInApp(['cse']);
+    await pressByRole('tab', 'Settings');
+    await pressByRole('button', 'Delete account');
+  });
+
+  test('cancelling keeps the account', async () => {
+    await pressByRole('button', 'Cancel');
+
+    expect(screen.queryByText('Delete your account?')).toBeNull();
+    expect(await api('GET /me')).toMatchObject({ provider: 'kakao' });
+  });
+
+  test('a server error offers a retry that deletes the account', async () => {
+    mockApi.failRoute('DELETE /me');
+    await pressByRole('button', 'Delete');
+    await pressByRole('button', 'Try again');
+
+    mockApi.restoreRoutes();
+    await pressByRole('button', 'Delete');
+
+    expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
+    await expect(api('GET /me')).rejects.toMatchObject({ status: 401 });
+  });
+
+  test('a 401 reports the failure without a retry', async () => {
+    mockApi.failRoute('DELETE /me', 401);
+
+    await pressByRole('button', 'Delete');
+
+    expect(await screen.findByText('Your account could not be deleted')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+});
+
+test('a render error shows the crash screen, and Restart recovers', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  mockApi.setMinVersions({ ios: '1.10.0' });
+  const ports = renderApp();
+  const { device } = ports;
+  // The update screen throws without this port.
+  ports.device = undefined;
+  await screen.findByText('Something went wrong');
+  consoleError.mockRestore();
+
+  ports.device = device;
+  await pressByRole('button', 'Restart');
+
+  expect(await screen.findByText('Update required')).toBeOnTheScreen();
 });
 
 test('a version below the minimum shows only the update screen', async () => {

@@ -15,14 +15,15 @@ import { useSignInAttempt } from './useSignInAttempt';
 import { Welcome } from './Welcome';
 
 // Below this, the full-size mascot would push the unofficial note off the screen.
-const ROOMY_HEIGHT = 640;
+const FULL_LAYOUT_MIN_HEIGHT = 640;
 
 export const SignInScreen = (): ReactNode => {
   const { t } = useTranslation('signIn');
   const { busyWith, failed, start } = useSignInAttempt();
   const online = useOnline();
   const { top, bottom } = useSafeAreaInsets();
-  const compact = useWindowDimensions().height - top - bottom < ROOMY_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const compact = height - top - bottom < FULL_LAYOUT_MIN_HEIGHT * Math.max(1, fontScale);
 
   return (
     <View style={[styles.screen, { paddingTop: top, paddingBottom: Math.max(bottom, 8) }]}>

@@ -11,9 +11,10 @@ export const useSignInAttempt = (): SignInAttempt => {
   const [busyWith, setBusyWith] = useState<Provider | null>(null);
   const [failed, setFailed] = useState(false);
 
-  // A provider's app that is left by the app switcher never answers, and the buttons must not wait for it.
+  // `authorize` never settles if the student abandons the provider's app or dismisses iOS's prompt to open it.
+  // The buttons therefore unlock whenever the app loses focus.
   useEffect(() => {
-    const appState = AppState.addEventListener('change', (state) => state === 'background' && setBusyWith(null));
+    const appState = AppState.addEventListener('change', (state) => state !== 'active' && setBusyWith(null));
     return () => appState.remove();
   }, []);
 

@@ -9,11 +9,11 @@ import { useServices } from '../../../stores/useServices';
 
 export const DeleteAccountRow = ({ disabled }: { disabled: boolean }): ReactNode => {
   const { t } = useTranslation(['settings', 'common']);
-  const { access, toasts } = useServices();
+  const { access, session, toasts } = useServices();
   const account = useAccount();
   const [step, setStep] = useState<'idle' | 'asking' | 'deleting'>('idle');
 
-  const ask = (): void => setStep('asking');
+  const openDialog = (): void => setStep('asking');
 
   const deleteAccount = async (): Promise<void> => {
     setStep('deleting');
@@ -22,7 +22,10 @@ export const DeleteAccountRow = ({ disabled }: { disabled: boolean }): ReactNode
       toasts.show({ message: t('deletion.done') });
     } catch {
       setStep('idle');
-      toasts.show({ message: t('deletion.failed'), action: { label: t('common:retry'), onPress: ask } });
+      // A 401 ends the session and unmounts this row, so a retry could not reopen the dialog.
+      const canRetry = session.store.getState().account === account;
+      const action = canRetry ? { label: t('common:retry'), onPress: openDialog } : undefined;
+      toasts.show({ message: t('deletion.failed'), action });
     }
   };
 
@@ -33,7 +36,7 @@ export const DeleteAccountRow = ({ disabled }: { disabled: boolean }): ReactNode
 
   return (
     <>
-      <CardRow kind="destructive" label={t('deletion.action')} disabled={disabled} onPress={ask} />
+      <CardRow kind="destructive" label={t('deletion.action')} disabled={disabled} onPress={openDialog} />
       <ConfirmDialog
         destructive
         open={step !== 'idle'}
