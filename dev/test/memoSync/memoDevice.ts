@@ -5,15 +5,7 @@ import { createToasts } from '@kkachi/mobile/usecases/toasts.ts';
 import { QueryClient } from '@tanstack/react-query';
 import { onTestFinished, vi } from 'vitest';
 
-const createMemoryStorage = () => {
-  const entries = new Map<string, string>();
-  return {
-    getAllKeys: async () => [...entries.keys()],
-    getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, entries.get(key) ?? null])),
-    setMany: async (values) => Object.entries(values).forEach(([key, value]) => entries.set(key, value)),
-    removeMany: async (keys) => keys.forEach((key) => entries.delete(key)),
-  };
-};
+import { createMemoryStorage } from '../memoryStorage';
 
 /** The app's memo use cases without screens. Pass the same `keyValueStorage` again to simulate a restart. */
 export const startMemoDevice = async (student, keyValueStorage = createMemoryStorage()) => {
