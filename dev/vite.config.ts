@@ -34,6 +34,7 @@ export default defineConfig(({ mode }) => ({
   plugins: [react(), worklets],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
+  server: { warmup: { clientFiles: ['./phone/startPhone.tsx'] } },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [worklets] } },
   build: { minify: false, reportCompressedSize: false, chunkSizeWarningLimit: Infinity },
 }));

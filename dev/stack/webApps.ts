@@ -8,7 +8,7 @@ const configFile = join(import.meta.dirname, '../vite.config.ts');
 
 /** The app from its source, reloaded as it is edited. */
 export const liveWebApp: WebApp = async (server) => {
-  const vite = await createServer({ configFile, server: { middlewareMode: true, hmr: { server } } });
+  const vite = await createServer({ configFile, server: { middlewareMode: true, ws: { server } } });
   return { handler: vite.middlewares, close: () => vite.close() };
 };
 

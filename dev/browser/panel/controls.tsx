@@ -1,3 +1,5 @@
+import '../system/system.css';
+
 import type { ReactNode } from 'react';
 
 export const Section = ({ title, children }: { title: string; children: ReactNode }): ReactNode => (
