@@ -1,4 +1,4 @@
-import { addAbortListener } from 'node:events';
+import { addAbortListener, setMaxListeners } from 'node:events';
 
 import type { Task } from 'graphile-worker';
 
@@ -26,6 +26,8 @@ export const choreLane = (context: Context, name: string, dueChores: DueChores):
     // The queue also aborts its jobs when it restarts after a database outage.
     if (current.stopped.aborted) current = createCollector(context);
     const collector = current;
+    // Concurrent jobs share `abortSignal`, and Node warns above 10 listeners.
+    setMaxListeners(0, abortSignal);
     const shutdown = addAbortListener(abortSignal, () => void collector.stop());
     try {
       const endsAt = performance.now() + JOB_MS;

@@ -2,47 +2,35 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
-import { build } from 'esbuild';
-
-import manifest from '../../../package.json' with { type: 'json' };
 import type { FetchPolicy } from '../../../src/collector/fetcher/fetchPolicy';
 import type { Environment } from '../../../src/settings';
+import { bundleEntryPoint, getBundlePath } from '../../support/bundleEntryPoint';
 
-export type WorkerOrders = {
+export type WorkerOptions = {
   environment: Environment;
-  /** Shows `from` at the real moment `startedAt`, and runs `speed` times as fast. */
-  clock: { from: number; startedAt: number; speed: number };
+  /** A simulated clock that reads `startTime` at the real time `realStartTime`. A `speed` of 0 holds it. */
+  clock: { startTime: number; realStartTime: number; speed: number };
   policy: Partial<Omit<FetchPolicy, 'lookup' | 'allowsAddress'>>;
-  /** Alerts and poster reading too, and not only the collector. */
-  everyLane?: boolean;
 };
 
-// One folder below the package, like the real bundle, so that it finds the migrations.
-const outfile = join(import.meta.dirname, '../../../test-results/worker.js');
+const ENTRY_POINT = join(import.meta.dirname, 'workerMain.ts');
+const OCR_ENTRY_POINT = join(import.meta.dirname, '../../../src/ocr/recogniser.ts');
 
-/** Compiles the worker once, so that each process starts quickly and carries no compiler. */
-export const buildWorker = () =>
-  build({
-    entryPoints: [join(import.meta.dirname, 'workerMain.ts')],
-    outfile,
-    bundle: true,
-    format: 'esm',
-    platform: 'node',
-    external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@kkachi/')),
-  });
+export const bundleWorker = () => Promise.all([ENTRY_POINT, OCR_ENTRY_POINT].map(bundleEntryPoint));
 
-/** A process that loads its code at once, and works from `start` on. */
+/** The process loads its modules immediately, and takes no job until `start` is called. */
 export const spawnWorker = () => {
-  const child = fork(outfile, { execArgv: [] });
+  const child = fork(getBundlePath(ENTRY_POINT), { execArgv: [] });
   const exited = once(child, 'exit');
-  const ask = async (message: object) => {
+  const sendRequest = async (message: object) => {
     child.send(message);
-    const died = exited.then(() => Promise.reject(new Error('The worker has ended')));
-    return (await Promise.race([once(child, 'message'), died]))[0];
+    const failure = exited.then(([code]) => Promise.reject(new Error(`The worker process exited with code ${code}`)));
+    const [reply] = await Promise.race([once(child, 'message'), failure]);
+    return reply;
   };
   return {
-    start: (orders: WorkerOrders) => ask(orders),
-    peakMegabytes: async () => ((await ask({})) * 1024) / 1e6,
+    start: (options: WorkerOptions) => sendRequest(options),
+    getPeakMegabytes: async () => ((await sendRequest({})) * 1024) / 1e6,
     kill: () => {
       child.kill('SIGKILL');
       return exited;
