@@ -17,7 +17,7 @@ const eventEmitter = { addListener: jest.fn(), removeListeners: jest.fn() };
 
 export const keychainItems = new Map();
 
-const appleIosModule = { isSupported: true, performRequest: jest.fn() };
+const appleIosModule = { ...eventEmitter, isSupported: true, performRequest: jest.fn() };
 const appleAndroidModule = {
   isSupported: true,
   E_SIGNIN_CANCELLED_ERROR: 'E_SIGNIN_CANCELLED_ERROR',
