@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { addDays, endOfKstDay, kstInstant } from '@kkachi/rules';
-import { and, eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 
 import { openSession } from '../../src/accounts/sessions';
@@ -10,7 +9,6 @@ import { sendNewsAlerts } from '../../src/alerts/news';
 import { users } from '../../src/db/schema/accounts';
 import { sentMornings } from '../../src/db/schema/alerts';
 import { announcements } from '../../src/db/schema/announcements';
-import { savedItems } from '../../src/db/schema/saved';
 import { addAnnouncement, addBoard, updateAnnouncement } from '../support/records';
 import { clientFor, startTestServer, type TestServer } from '../support/testServer';
 
@@ -48,20 +46,18 @@ export const useCampus = () => {
     addDevice,
     edit,
     addStudent: async (fields: Partial<typeof users.$inferInsert> = {}) => {
-      const { db, context } = campus.server;
       const { id: userId } = await campus.server.addStudent(fields);
       const device = await addDevice(userId);
       await device.api('PUT /subscriptions/{boardId}', { params: { boardId: campus.boardId } });
       return {
         ...device,
         userId,
-        save: (id: string, fields: Partial<typeof savedItems.$inferInsert> = {}) =>
-          db
-            .insert(savedItems)
-            .values({ userId, announcementId: Number(id), savedAt: context.now(), ...fields })
-            .onConflictDoUpdate({ target: [savedItems.userId, savedItems.announcementId], set: { userId, ...fields } }),
-        unsave: (id: string) =>
-          db.delete(savedItems).where(and(eq(savedItems.userId, userId), eq(savedItems.announcementId, Number(id)))),
+        save: (id: string, { ownDeadlineAt, applied }: { ownDeadlineAt?: Date; applied?: boolean } = {}) =>
+          device.api('PUT /saved/{id}', {
+            params: { id },
+            body: { ownDeadlineAt: ownDeadlineAt?.toISOString(), applied },
+          }),
+        unsave: (id: string) => device.api('DELETE /saved/{id}', { params: { id } }),
       };
     },
     post: async (fields: Fields = {}) => {
