@@ -10,6 +10,7 @@ export const calendar = {
     deadlineCount_other: '마감 {{count}}건',
     appliedCount: '신청 완료 {{appliedCount}}건',
     status: { open: '다가오는 마감', closed: '지난 마감', none: '마감일 없음' },
+    memoOnly: '메모만 남긴 공지',
     emptyDay: '이날은 챙길 마감이 없어요',
     nextDeadline: '다음 마감 {{date}}',
     emptyMonth: { title: '챙길 마감이 아직 없어요', hint: '공지의 별을 누르면 마감일이 여기에 표시돼요' },
@@ -28,6 +29,7 @@ export const calendar = {
     deadlineCount_other: '{{count}} deadlines',
     appliedCount: '{{appliedCount}} applied',
     status: { open: 'Upcoming deadlines', closed: 'Past deadlines', none: 'No deadline' },
+    memoOnly: 'Memo only',
     emptyDay: 'Nothing you saved is due on this day',
     nextDeadline: 'Next deadline: {{date}}',
     emptyMonth: {

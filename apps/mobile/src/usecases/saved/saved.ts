@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { type SavedFields, type SaveState, UNSAVED } from '../../entities/savedItems';
 import type { AccountScope } from '../account/accountScope';
+import { ONE_ANNOUNCEMENT } from '../feed/announcementQueries';
 import { createSavedStore, type SavedStore, selectSaveState } from './savedStore';
 
 /** `announcement` outlasts `open`, so the sheet keeps its content during the closing animation. */
@@ -18,15 +19,25 @@ export type Saved = Pick<SavedStore, 'list' | 'store'> & {
 };
 
 export const createSaved = (scope: AccountScope): Saved => {
-  const { toasts, i18n } = scope;
+  const { toasts, i18n, queryClient } = scope;
 
-  const showRollbackMessage = (error: unknown): void => {
-    const isOverLimit = error instanceof ApiError && error.code === 'too_many_saved';
-    const message = isOverLimit ? i18n.t('saved:overLimit', { limit: MAX_SAVED_ITEMS }) : i18n.t('saved:rolledBack');
-    toasts.show({ message });
+  const showRollbackMessage = (error: unknown, retryChange: () => void): void => {
+    if (error instanceof ApiError && error.code === 'too_many_saved') {
+      toasts.show({ message: i18n.t('saved:overLimit', { limit: MAX_SAVED_ITEMS }) });
+    } else {
+      toasts.show({ message: i18n.t('saved:rolledBack'), action: { label: i18n.t('retry'), onPress: retryChange } });
+    }
   };
   const { list, store, setSaveState } = createSavedStore(scope, showRollbackMessage);
   const getSaveState = (announcement: Announcement): SaveState => selectSaveState(store.getState(), announcement);
+
+  // On an unfollowed board, the saved list is the only way that an open Detail learns of an edit.
+  const updateDetailCache = (item: Announcement): void => {
+    const queryKey = [ONE_ANNOUNCEMENT, item.id];
+    const cached = queryClient.getQueryData<Announcement | null>(queryKey);
+    if (cached && cached.revision < item.revision) queryClient.setQueryData(queryKey, item);
+  };
+  list.watch((items) => items.forEach(updateDetailCache));
 
   const deadlineSheet = createStore<DeadlineSheetState>(() => ({ announcement: null, open: false }));
   const openDeadlineSheet = (announcement: Announcement): void => deadlineSheet.setState({ announcement, open: true });

@@ -35,7 +35,10 @@ export const selectSaveState = ({ loaded, itemsById }: OptimisticState, announce
   return { saved, ownDeadlineAt, applied };
 };
 
-export const createSavedStore = (scope: AccountScope, onRolledBack: (error: unknown) => void): SavedStore => {
+export const createSavedStore = (
+  scope: AccountScope,
+  onRolledBack: (error: unknown, retryChange: () => void) => void,
+): SavedStore => {
   const { api, storage, queryClient } = scope;
 
   queryClient.setQueryDefaults(['saved'], {
@@ -50,17 +53,27 @@ export const createSavedStore = (scope: AccountScope, onRolledBack: (error: unkn
   });
   const findAccepted = (id: AnnouncementId): Announcement | undefined => list.current()?.find((item) => item.id === id);
 
+  const sendItem = (item: Announcement): Promise<void> => {
+    const params = { id: item.id };
+    if (!item.saved) return api('DELETE /saved/{id}', { params });
+    return api('PUT /saved/{id}', { params, body: getChangedFields(findAccepted(item.id) ?? UNSAVED, item) });
+  };
+
+  const failedItems = new Map<AnnouncementId, Announcement>();
   const pending = createPendingChoices<AnnouncementId, Announcement>({
     send: async (id, item) => {
-      const params = { id };
-      if (item.saved)
-        await api('PUT /saved/{id}', { params, body: getChangedFields(findAccepted(id) ?? UNSAVED, item) });
-      else await api('DELETE /saved/{id}', { params });
-
+      try {
+        await sendItem(item);
+      } catch (error) {
+        failedItems.set(id, item);
+        // The server may have applied the request anyway, and a queued change is diffed against the list.
+        if (pending.store.getState()[id] !== item) await list.refresh();
+        throw error;
+      }
       if (list.current()) list.update((items) => applySavedItem(items, item));
       else await list.refresh();
     },
-    onRolledBack: (_id, error) => onRolledBack(error),
+    onRolledBack: (id, error) => onRolledBack(error, () => pending.choose(id, failedItems.get(id)!)),
   });
 
   const computeState = (): OptimisticState => {

@@ -14,6 +14,7 @@ import { useDateText } from '../../locales/useDateText';
 import { useMyDeadline } from '../../queries/useMyDeadline';
 import { useAccount } from '../../stores/useAccount';
 import { useHasMemo } from '../../stores/useHasMemo';
+import { useSaveState } from '../../stores/useSaveState';
 import { useToday } from '../../stores/useToday';
 import { radius, SIDE_MARGIN } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
@@ -33,8 +34,8 @@ type Props = {
   title?: ReactNode;
   /** Under the title, as a search snippet is. */
   excerpt?: ReactNode;
-  /** Adds the Applied tag, which only Calendar shows. */
-  applied?: boolean;
+  /** Only Calendar tags applied posts, so that other lists stay uncluttered. */
+  showApplied?: boolean;
 };
 
 /** The one row of every list. It watches its own marks, so a change to one post draws that row alone. */
@@ -43,7 +44,7 @@ export const AnnouncementRow = memo(function AnnouncementRow({
   chosenTopics,
   title,
   excerpt,
-  applied,
+  showApplied,
 }: Props): ReactNode {
   const { id, topics, attachments, posters } = announcement;
   const { t, i18n } = useTranslation(['common', 'saved']);
@@ -52,6 +53,7 @@ export const AnnouncementRow = memo(function AnnouncementRow({
   const today = useToday();
   const unread = useStore(useAccount().reads.store, (state) => isUnread(state, announcement));
   const deadlineAt = useMyDeadline(announcement);
+  const applied = useSaveState(announcement).applied && showApplied;
   const hasMemo = useHasMemo(id);
 
   const boardName = localName(i18n.language, announcement.boardName, announcement.boardNameEn);

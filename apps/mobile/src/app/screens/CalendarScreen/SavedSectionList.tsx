@@ -15,11 +15,7 @@ type Props = { sections: { title: string; items: Announcement[] }[]; header?: Re
 const getEntryKey = (entry: Entry): string => (typeof entry === 'string' ? entry : entry.id);
 const getEntryType = (entry: Entry): string => (typeof entry === 'string' ? 'heading' : 'row');
 const renderEntry: ListRenderItem<Entry> = ({ item }) =>
-  typeof item === 'string' ? (
-    <SectionHeading title={item} />
-  ) : (
-    <AnnouncementRow announcement={item} applied={item.applied} />
-  );
+  typeof item === 'string' ? <SectionHeading title={item} /> : <AnnouncementRow announcement={item} showApplied />;
 
 /** Omits the sections that have no items. */
 export const SavedSectionList = ({ sections, header }: Props): ReactNode => {
