@@ -40,7 +40,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 4,
     borderRadius: radius.pill,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.outline,
   },
   on: { borderColor: colors.accent, backgroundColor: colors.accent },
   label: { flexShrink: 1 },

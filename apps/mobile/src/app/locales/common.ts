@@ -9,7 +9,7 @@ export const common = {
     clearText: '입력 지우기',
     loading: '불러오는 중',
     offline: '오프라인',
-    offlineSince: '{{time}}에 받은 공지예요',
+    offlineSince: '{{time}}에 받은 내용이에요',
     unreachableTitle: '연결할 수 없어요',
     unreachableHint: '인터넷 연결을 확인하고 다시 시도해 주세요',
     failedTitle: '불러오지 못했어요',

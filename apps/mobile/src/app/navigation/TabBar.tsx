@@ -41,6 +41,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactN
               color={ink}
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.label}
             >
               {t(`tabs.${tab}`)}
             </AppText>
@@ -53,5 +54,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.background },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: 2, paddingTop: 8, paddingBottom: 6 },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
+  // `minWidth` keeps the tabs equal until large text makes a label need more.
+  label: { minWidth: 52, fontSize: 11, textAlign: 'center' },
 }));
