@@ -14,6 +14,8 @@ const MEMORY_CHECK_MS = 100;
 const reply = (message: RecogniserReply): void => void process.send!(message);
 
 process.on('disconnect', () => process.exit());
+// Ctrl-C signals the whole process group. The parent stops this process during its own shutdown.
+process.on('SIGINT', () => {});
 
 // The package's default model splits Korean words.
 const model = createRequire(import.meta.url).resolve('@tesseract.js-data/kor/4.0.0_best_int/kor.traineddata.gz');

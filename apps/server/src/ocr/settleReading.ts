@@ -1,7 +1,7 @@
 import type { KstDay } from '@kkachi/rules';
 import { maxBy } from 'es-toolkit';
 
-import { plausibleDeadline, surePosterDeadline } from '../collector/extraction/posterDeadline';
+import { readPlausibleDeadline, surePosterDeadline } from '../collector/extraction/posterDeadline';
 
 export type Reading = { text: string; confirmedDay: KstDay | null };
 
@@ -9,7 +9,7 @@ export type Reading = { text: string; confirmedDay: KstDay | null };
 export const settleReading = async (texts: AsyncIterable<string>, postedOn: KstDay): Promise<Reading> => {
   const earlier: { text: string; day?: KstDay }[] = [];
   for await (const text of texts) {
-    const day = plausibleDeadline(text, postedOn)?.day;
+    const day = readPlausibleDeadline(text, postedOn)?.day;
     const reading = { text, confirmedDay: earlier.find((other) => other.day === day)?.day ?? null };
     if (surePosterDeadline(reading, postedOn)) return reading;
     earlier.push({ text, day });

@@ -27,6 +27,13 @@ describe("a poster's deadline", () => {
     expect(await getDeadline(...passTexts)).toBeNull();
   });
 
+  test.each(['접수마감: 3. 19.(금) 15:00 /', '> 접수마감: 3. 19.(금) 15:00 ; -'])(
+    'quotes %j without OCR noise',
+    async (text) => {
+      expect((await getDeadline(text)).evidence).toBe('접수마감: 3. 19.(금) 15:00');
+    },
+  );
+
   test('drops a closing time with implausible minutes', async () => {
     expect(await getDeadline('접수마감: 3. 19.(금) 17:08')).toMatchObject({ day: '2027-03-19', time: null });
   });
