@@ -17,7 +17,7 @@ import { z } from 'zod';
 
 export const API_REFERENCE_FILE = join(import.meta.dirname, '../../../docs/api.md');
 
-const RECORDS = Object.entries<z.ZodType>({
+const RECORDS = Object.entries<z.core.$ZodType>({
   Announcement: announcementSchema,
   Board: boardSchema,
   Hint: hintSchema,
@@ -28,7 +28,7 @@ const RECORDS = Object.entries<z.ZodType>({
 
 type Shape = z.core.JSONSchema.JSONSchema;
 
-const shapeOf = (schema: z.ZodType, io: 'input' | 'output'): Shape =>
+const toJsonSchema = (schema: z.core.$ZodType, io: 'input' | 'output'): Shape =>
   z.toJSONSchema(schema, {
     io,
     unrepresentable: 'any',
@@ -70,7 +70,7 @@ const codeBlock = (lines: string[]): string => (lines.length > 0 ? ['```ts', ...
 const describeRoute = (key: RouteKey): string => {
   const { summary, public: isPublic, params, query, body, reply } = contract[key];
   const types = Object.entries({ Path: params, Query: query, Body: body, Reply: reply }).flatMap(([name, schema]) =>
-    schema ? `type ${name} = ${typeOf(shapeOf(schema, schema === body ? 'input' : 'output'))};` : [],
+    schema ? `type ${name} = ${typeOf(toJsonSchema(schema, schema === body ? 'input' : 'output'))};` : [],
   );
   return [`### \`${key}\``, `${isPublic ? 'Public. ' : ''}${summary}`, codeBlock(types)].join('\n\n');
 };
@@ -121,7 +121,7 @@ An announcement is unread when it is on a followed board, arrived after that boa
 a copy of it was opened. Following a board leaves only its last day unread, and so does a board's first collection.
 Copies are the same notice on different boards, posted within 30 days of each other.
 
-${codeBlock(RECORDS.map(([name, schema]) => `type ${name} = ${typeOf({ ...shapeOf(schema, 'output'), title: undefined })};\n`))}
+${codeBlock(RECORDS.map(([name, schema]) => `type ${name} = ${typeOf({ ...toJsonSchema(schema, 'output'), title: undefined })};\n`))}
 `;
 
 export const renderApiReference = async (): Promise<string> =>
