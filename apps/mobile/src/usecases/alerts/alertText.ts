@@ -1,5 +1,5 @@
 import type { Alert } from '@kkachi/api';
-import { endOfKstDay, kstDay, kstTime, weekdayOf } from '@kkachi/rules';
+import { getClosingTime, kstDay, weekdayOf } from '@kkachi/rules';
 import type { i18n } from 'i18next';
 
 import { dDayText } from '../../entities/dDayText';
@@ -9,14 +9,15 @@ import type { AlertChannel, SystemNotification } from '../../repositories/alertP
 export const channelOf = (alert: Alert): AlertChannel => (alert.kind === 'post' ? 'posts' : 'deadlines');
 
 // Never "tomorrow": an alert may lie in the tray for days.
-const closingText = ({ t }: i18n, deadlineAt: string): string => {
+const formatDeadline = ({ t }: i18n, deadlineAt: string): string => {
   const closesOn = kstDay(deadlineAt);
   const [, month = 1, day] = closesOn.split('-').map(Number);
   const date = t('date.withWeekday', {
     date: t('date.day', { month: t('date.months', { returnObjects: true })[month - 1], day }),
     weekday: t('date.weekdays', { returnObjects: true })[weekdayOf(closesOn)],
   });
-  return Date.parse(deadlineAt) === endOfKstDay(closesOn).getTime() ? date : `${date} ${kstTime(deadlineAt)}`;
+  const closingTime = getClosingTime(deadlineAt);
+  return closingTime === null ? date : `${date} ${closingTime}`;
 };
 
 const headline = (i18n: i18n, alert: Alert): string => {
@@ -25,7 +26,7 @@ const headline = (i18n: i18n, alert: Alert): string => {
     const { keyword } = alert;
     return keyword === null ? i18n.t('alerts:ring.post', { board }) : i18n.t('alerts:ring.keyword', { board, keyword });
   }
-  const closing = closingText(i18n, alert.deadlineAt);
+  const closing = formatDeadline(i18n, alert.deadlineAt);
   return alert.kind === 'moved'
     ? i18n.t('alerts:ring.moved', { closing })
     : i18n.t('alerts:ring.reminder', { closing, dDay: dDayText(alert.leadDay) });
