@@ -21,17 +21,16 @@ export const useDateText = (): DateText => {
   const today = useToday();
 
   return useMemo(() => {
-    const months = t('date.months', { returnObjects: true });
-    const weekdays = t('date.weekdays', { returnObjects: true });
-    const dayText = (kstDay: KstDay): string => {
+    const formatDay = (kstDay: KstDay): string => {
       const [year, month = 1, day] = kstDay.split('-').map(Number);
       const yearIsObvious =
         today.startsWith(`${year}`) || Math.abs(daysBetween(today, kstDay)) <= YEAR_IS_OBVIOUS_WITHIN_DAYS;
-      return t(yearIsObvious ? 'date.day' : 'date.dayOfYear', { year, month: months[month - 1], day });
+      return t(yearIsObvious ? 'date.day' : 'date.dayOfYear', { year, month: t(`date.months.${month - 1}`), day });
     };
     return {
-      day: dayText,
-      dayAndWeekday: (day) => t('date.withWeekday', { date: dayText(day), weekday: weekdays[weekdayOf(day)] }),
+      day: formatDay,
+      dayAndWeekday: (day) =>
+        t('date.withWeekday', { date: formatDay(day), weekday: t(`date.weekdays.${weekdayOf(day)}`) }),
       nearDay: (day) => [t('date.today'), t('date.yesterday')][daysBetween(day, today)],
     };
   }, [t, today]);

@@ -1,6 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +14,7 @@ import { EmptyFeed } from './EmptyFeed';
 import { entryKey, type FeedEntry, isHeading, withDayHeadings } from './feedEntries';
 import { NewPostsPill } from './NewPostsPill';
 import { usePaging } from './usePaging';
+import { usePullToRefresh } from './usePullToRefresh';
 import { useRevealNewPosts } from './useRevealNewPosts';
 import { useShownPosts } from './useShownPosts';
 
@@ -26,17 +26,14 @@ const entryType = (entry: FeedEntry): string =>
 export const FeedList = ({ filter }: { filter: FeedFilter }): ReactNode => {
   const { t } = useTranslation('feed');
   const colors = useColors();
-  const { feed, boards, reads, ports } = useAccount();
+  const { feed, ports } = useAccount();
   const list = useRef<FlashListRef<FeedEntry>>(null);
 
   const { posts, dropOpened } = useShownPosts(filter);
   const { entries, headingIndices } = useMemo(() => withDayHeadings(posts), [posts]);
   const paging = usePaging(filter, posts.length === 0);
   const newPosts = useRevealNewPosts(filter, entries, list);
-  const pull = useMutation({
-    mutationFn: () => Promise.all([feed.refresh(), boards.list.refresh(), reads.refresh()]),
-    onSuccess: dropOpened,
-  });
+  const pullToRefresh = usePullToRefresh(dropOpened);
 
   useScrollToTop(list);
   useEffect(() => feed.setAtTop(true), [feed]);
@@ -78,8 +75,7 @@ export const FeedList = ({ filter }: { filter: FeedFilter }): ReactNode => {
           }
           refreshControl={
             <ports.RefreshControl
-              refreshing={pull.isPending}
-              onRefresh={() => pull.mutate()}
+              {...pullToRefresh}
               tintColor={colors.accent}
               colors={[colors.accent]}
               progressBackgroundColor={colors.card}
