@@ -8,6 +8,7 @@ import { type Engine, type SourcePage, UnreadablePage } from './engine';
 import { mendHtml } from './html/loadPage';
 import { readBody, unescapeTitle } from './html/readBody';
 import { postsOfRows } from './listRows';
+import { assertWithinLimit, countMatches } from './pageLimits';
 import { excerpt } from './text/cleanText';
 
 const ROWS_PER_PAGE = 20;
@@ -36,6 +37,7 @@ const detailSchema = bulletinSchema.extend({
 /** Null when Pyxis answers that there is no such record. */
 const readAnswer = <Data>(page: SourcePage, schema: z.ZodType<Data>): Data | null => {
   const text = decodePage(page, 0);
+  assertWithinLimit('JSON values', countMatches(text, /[,[{]/g));
   const answer = envelopeSchema.safeParse(attempt(() => JSON.parse(text))[1]).data;
   if (!answer) throw new UnreadablePage(`The page is not a Pyxis answer. It reads ${excerpt(text)}.`);
   if (!answer.success) throw new UnreadablePage(`Pyxis refused: ${excerpt(answer.message ?? text)}.`);

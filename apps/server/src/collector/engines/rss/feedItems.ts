@@ -3,6 +3,7 @@ import { type AtomFeed, parseFeed, type RssFeed } from 'feedsmith';
 
 import { decodePage } from '../decodePage';
 import { type SourcePage, UnreadablePage } from '../engine';
+import { assertWithinLimit, countMatches } from '../pageLimits';
 
 export type FeedItem = {
   id?: string;
@@ -55,6 +56,7 @@ const fromAtom = ({
 /** The items of an RSS or Atom feed, in one shape. */
 export const feedItems = (page: SourcePage): FeedItem[] => {
   const xml = decodePage(page, DECLARATION_BYTES);
+  assertWithinLimit('tags', countMatches(xml, /</g));
   const root = /<(rss|feed|rdf:RDF)[\s>]/.exec(xml)?.[1];
   if (root && !xml.includes(`</${root}>`)) throw new UnreadablePage('The feed was cut short.');
 
