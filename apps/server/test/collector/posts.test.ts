@@ -67,6 +67,18 @@ test('a 404 counts as removal, and a 5xx, a dropped connection or a block page n
   expect(await answerTwice((response) => response.sendStatus(404))).toMatchObject({ sourceGone: true });
 });
 
+test('repeated timeouts never mark a post as removed', async () => {
+  const t = await setUp({ 1: [post(1)] });
+  await t.check();
+  const expected = await t.row(1);
+  t.site.misbehave(/artclView/, () => {});
+  t.context.fetchPolicy.pageTimeoutMs = 50;
+
+  expect(await t.reread(1)).toContain('took over');
+  expect(await t.reread(1)).toContain('took over');
+  expect(await t.row(1)).toEqual(expected);
+});
+
 test('a post whose page fails is listed from its row and filled in later, which is no edit', async () => {
   const t = await setUp({ 1: posts(1, 3) });
   const mend = t.site.misbehave(/\/2\/artclView/, (response) => response.sendStatus(500));
