@@ -81,7 +81,7 @@ Generated from the contract in \`packages/api\` by \`npm run docs -w @kkachi/ser
 
 Requests and replies are JSON. Every route but the public ones takes \`Authorization: Bearer TOKEN\`. PUT and DELETE can
 be repeated safely. A route with no \`Reply\` answers 204. An \`Instant\` is an ISO 8601 time with its offset. In a
-query, a list is separated by commas.
+query, a list is separated by commas, and a blank parameter counts as absent.
 
 \`\`\`sh
 curl -H "Authorization: Bearer $(npm run -s dev:token -- returning)" \\
@@ -99,6 +99,7 @@ An error is \`{ "error": { "code": "…", "message": "…" } }\`, and its messag
 | 404 | \`not_found\` | There is no such route, board or announcement |
 | 413 | \`too_large\` | The body is over 128 KiB |
 | 429 | \`rate_limited\` | Too many requests. Wait for \`Retry-After\` seconds |
+| 431 | \`too_large\` | The URL and headers are over 16 KiB |
 | 503 | \`unavailable\` | The database is away or the server is stopping. Try again |
 
 ## Routes

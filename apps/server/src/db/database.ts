@@ -3,12 +3,12 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { applySessionSettings, getClientConfig } from './connection';
+
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The database, or a transaction on it. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
-
-export const CONNECTION_TIMEOUT_MS = 10_000;
 
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
@@ -25,14 +25,7 @@ const createTransactionRunner =
   };
 
 export const openDatabase = (connectionString: string, logger: Logger): Database => {
-  const pool = new pg.Pool({
-    connectionString,
-    max: 16,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-    // Compiling a query takes far longer than running any of ours.
-    onConnect: (client) => client.query('set jit = off'),
-  });
+  const pool = new pg.Pool({ ...getClientConfig(connectionString), max: 16, onConnect: applySessionSettings });
   // An unhandled connection error would end the process. The pool opens a new one at the next query.
   const logConnectionError = (error: Error): void =>
     logger.warn({ reason: error.message }, 'lost a database connection');

@@ -17,59 +17,72 @@ export type EventStreams = {
 };
 
 const HEARTBEAT = 'event: heartbeat\ndata: {}\n\n';
+const STREAM_HEADERS = {
+  'content-type': 'text/event-stream',
+  // Compression, ours or a proxy's, and nginx's buffering would each delay events.
+  'cache-control': 'no-store, no-transform',
+  'x-accel-buffering': 'no',
+  connection: 'close',
+};
 const MAX_STREAMS_PER_ACCOUNT = 16;
 const MAX_UNSENT_BYTES = 256 * 1024;
 
 /** Whenever a hint may have been missed, the streams end: an app that reconnects asks what changed. */
 export const createEventStreams = (context: Context): EventStreams => {
   const { db } = context;
-  const byUser = new Map<string, Stream[]>();
+  const streamsByUser = new Map<string, Stream[]>();
   let closed = false;
 
-  const streamsOf = (userIds: Iterable<string>): Stream[] => [...userIds].flatMap((id) => byUser.get(id) ?? []);
+  const getStreams = (userIds: Iterable<string>): Stream[] => [...userIds].flatMap((id) => streamsByUser.get(id) ?? []);
 
-  const end = (stream: Stream): void => {
-    const others = streamsOf([stream.userId]).filter((other) => other !== stream);
-    if (others.length > 0) byUser.set(stream.userId, others);
-    else byUser.delete(stream.userId);
+  const endStream = (stream: Stream): void => {
+    const others = getStreams([stream.userId]).filter((other) => other !== stream);
+    if (others.length > 0) streamsByUser.set(stream.userId, others);
+    else streamsByUser.delete(stream.userId);
     stream.response.end();
   };
 
-  const send = (streams: Stream[], event: string): void => {
+  const sendEvent = (streams: Stream[], event: string): void => {
     for (const { response } of streams) {
       if (response.writableLength > MAX_UNSENT_BYTES) response.destroy();
       else response.write(event);
     }
   };
 
-  const connectedFollowers = async (boardId: string): Promise<string[]> => {
+  const listConnectedFollowers = async (boardId: string): Promise<string[]> => {
     const rows = await db
       .select({ userId: subscriptions.userId })
       .from(subscriptions)
       .where(
-        and(eq(subscriptions.boardId, boardId), sql`${subscriptions.userId} = any(${sql.param([...byUser.keys()])})`),
+        and(
+          eq(subscriptions.boardId, boardId),
+          sql`${subscriptions.userId} = any(${sql.param([...streamsByUser.keys()])})`,
+        ),
       );
     return rows.map((row) => row.userId);
   };
 
-  const endRevoked = async (streams: Stream[]): Promise<void> => {
+  const endRevokedStreams = async (streams: Stream[]): Promise<void> => {
     const sessionIds = streams.map((stream) => stream.sessionId);
-    const live = await db.select({ id: sessions.id }).from(sessions).where(inArray(sessions.id, sessionIds));
-    streams.filter((stream) => !live.some(({ id }) => id === stream.sessionId)).forEach(end);
+    const validSessions = await db.select({ id: sessions.id }).from(sessions).where(inArray(sessions.id, sessionIds));
+    streams.filter((stream) => !validSessions.some(({ id }) => id === stream.sessionId)).forEach(endStream);
   };
 
-  const deliver = async ({ userIds = [], hint }: Envelope): Promise<void> => {
-    if (byUser.size === 0) return;
-    const streams = streamsOf(hint.type === 'posts' ? await connectedFollowers(hint.boardId) : userIds);
-    send(streams, `data: ${JSON.stringify(hint)}\n\n`);
-    if (hint.type === 'sessions' && streams.length > 0) await endRevoked(streams);
+  const deliverHint = async ({ userIds = [], hint }: Envelope): Promise<void> => {
+    if (streamsByUser.size === 0) return;
+    const streams = getStreams(hint.type === 'posts' ? await listConnectedFollowers(hint.boardId) : userIds);
+    sendEvent(streams, `data: ${JSON.stringify(hint)}\n\n`);
+    if (hint.type === 'sessions' && streams.length > 0) await endRevokedStreams(streams);
   };
 
   const listener = createHintListener(context, {
-    onEnvelope: deliver,
-    onLoss: () => streamsOf(byUser.keys()).forEach(end),
+    onEnvelope: deliverHint,
+    onDisconnect: () => getStreams(streamsByUser.keys()).forEach(endStream),
   });
-  const heartbeats = setInterval(() => send(streamsOf(byUser.keys()), HEARTBEAT), HEARTBEAT_INTERVAL_MS).unref();
+  const heartbeatTimer = setInterval(
+    () => sendEvent(getStreams(streamsByUser.keys()), HEARTBEAT),
+    HEARTBEAT_INTERVAL_MS,
+  ).unref();
 
   return {
     open: async (session, response) => {
@@ -77,25 +90,23 @@ export const createEventStreams = (context: Context): EventStreams => {
       if (closed) throw new ApiError(503, 'unavailable', 'The server is stopping. Try again');
       if (response.destroyed) return;
 
+      response.writeHead(200, STREAM_HEADERS);
+      if (response.req.method === 'HEAD') return void response.end();
+
       const stream = { ...session, response };
-      const earlier = streamsOf([session.userId]);
-      byUser.set(session.userId, [...earlier, stream]);
-      // The oldest is most likely a phone that left without a word.
-      if (earlier.length >= MAX_STREAMS_PER_ACCOUNT) end(earlier[0]!);
-      response.on('close', () => end(stream));
-      response.writeHead(200, {
-        'content-type': 'text/event-stream',
-        // Compression, ours or a proxy's, and nginx's buffer would each hold events back.
-        'cache-control': 'no-store, no-transform',
-        'x-accel-buffering': 'no',
-        connection: 'close',
-      });
+      const earlierStreams = getStreams([session.userId]);
+      streamsByUser.set(session.userId, [...earlierStreams, stream]);
+      // The oldest stream is the most likely to be a dead connection.
+      if (earlierStreams.length >= MAX_STREAMS_PER_ACCOUNT) endStream(earlierStreams[0]!);
+      response.on('close', () => endStream(stream));
       response.write(HEARTBEAT);
+      // A sign-out after authentication would have sent its hint before this stream was registered.
+      await endRevokedStreams([stream]);
     },
 
     close: async () => {
       closed = true;
-      clearInterval(heartbeats);
+      clearInterval(heartbeatTimer);
       await listener.close();
     },
   };

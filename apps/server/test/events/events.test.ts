@@ -1,6 +1,11 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { IncomingMessage, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
+
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { openSession } from '../../src/accounts/sessions';
+import { createEventStreams } from '../../src/events/eventStreams';
 import { eventually, openEventStream } from '../support/eventStream';
 import { addFollower } from '../support/follower';
 import { addAnnouncement, addBoard, updateAnnouncement } from '../support/records';
@@ -88,4 +93,25 @@ test('an account’s seventeenth stream ends its oldest', async () => {
   while (streams.length < 17) streams.push(await openEventStream(server.url, token));
 
   await eventually(() => expect(streams.filter((stream) => stream.ended)).toEqual([streams[0]]));
+});
+
+test('a HEAD request gets the headers without holding a stream open', async () => {
+  const { token } = await server.addStudent();
+  const response = await fetch(`${server.url}/events`, {
+    method: 'HEAD',
+    headers: { authorization: `Bearer ${token}` },
+  });
+
+  expect(response.headers.get('content-type')).toBe('text/event-stream');
+});
+
+test('a stream ends if its session was revoked between authentication and opening', async () => {
+  const streams = createEventStreams(server.context);
+  onTestFinished(streams.close);
+  const revokedSession = { userId: (await server.addStudent()).id, sessionId: randomUUID() };
+  const response = new ServerResponse(new IncomingMessage(new Socket()));
+
+  await streams.open(revokedSession, response);
+
+  expect(response.writableEnded).toBe(true);
 });

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
@@ -119,4 +120,17 @@ test('stopping ends the streams and finishes a request that is under way', async
   const [response] = await once(slow.end('{"ids":[]}'), 'response');
   expect(response.statusCode).toBe(204);
   await stopped;
+});
+
+test('stopping closes a connection that never sent a request', async () => {
+  const server = await start();
+  const api = await startApi(server.context);
+  const socket = connect(api.port, '127.0.0.1').resume();
+  await once(socket, 'connect');
+  // Connections are accepted in order, so the server holds `socket` once this request is answered.
+  await clientFor(`http://127.0.0.1:${api.port}`)('GET /health');
+
+  await Promise.all([api.stop(), once(socket, 'close')]);
+
+  expect(socket.bytesRead).toBe(0);
 });
