@@ -1,15 +1,16 @@
+import { ApiError } from '@kkachi/api';
 import { reachOf, shownItems, THE_END, waitingIds } from '@kkachi/mobile/entities/feedCopy.ts';
 import { NO_FILTER } from '@kkachi/mobile/entities/feedFilter.ts';
 import { unreadCount } from '@kkachi/mobile/entities/readState.ts';
 import { addAnnouncement, addBoard, updateAnnouncement } from '@kkachi/server/test/support/records.ts';
 import { startTestServer } from '@kkachi/server/test/support/testServer.ts';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { feedOnDevice } from './feedOnDevice';
 
 const DAY = 86_400_000;
-const eventually = (read) => expect.poll(read, { timeout: 30_000 });
+const pollValue = (read) => expect.poll(read, { timeout: 30_000 });
 
 let server;
 beforeAll(async () => void (server = await startTestServer()));
@@ -128,7 +129,7 @@ test('after more posts than one reply holds, the list stays until asked and then
 
   const newer = await postMany(boardId, 130);
   device.resync('reconnected');
-  await eventually(() => device.feed.store.getState().outdated).toBe(true);
+  await pollValue(() => device.feed.store.getState().outdated).toBe(true);
   expect(shownIds(device)).toEqual(older);
 
   await device.feed.refresh();
@@ -144,11 +145,31 @@ test('a post whose hint was lost waits behind the pill after a reconnect, and en
 
   const second = await post(boardId);
   device.resync('reconnected');
-  await eventually(() => waitingIds(device.copy(), NO_FILTER)).toEqual([second]);
+  await pollValue(() => waitingIds(device.copy(), NO_FILTER)).toEqual([second]);
   expect(shownIds(device)).toEqual([first]);
 
   device.resync('opened');
-  await eventually(() => shownIds(device)).toEqual([second, first]);
+  await pollValue(() => shownIds(device)).toEqual([second, first]);
+});
+
+test.each([
+  { postCount: 0, path: 'patched' },
+  { postCount: 110, path: 'reloaded' },
+])('a post whose takedown is undone returns to a $path feed', async ({ postCount }) => {
+  const { student, boardId } = await followerOfNewBoard();
+  const id = await post(boardId);
+  const device = start(student);
+  await device.feed.refresh();
+  await updateAnnouncement(server.context, id, { hidden: true });
+  await device.feed.refresh();
+  expect(shownIds(device)).toEqual([]);
+
+  await updateAnnouncement(server.context, id, { hidden: false });
+  await postMany(boardId, postCount);
+  await device.feed.refresh();
+  await readToEnd(device);
+
+  expect(shownIds(device)).toContain(id);
 });
 
 test('the newest 300 are kept unasked, and open after a restart with no network', async () => {
@@ -156,7 +177,7 @@ test('the newest 300 are kept unasked, and open after a restart with no network'
   const ids = await postMany(boardId, 320, (index) => ({ body: `본문 ${index}` }));
   const device = start(student);
   await device.feed.refresh();
-  await eventually(() => device.copy().items.length).toBe(300);
+  await pollValue(() => device.copy().items.length).toBe(300);
   await readToEnd(device);
   await device.quit();
 
@@ -192,7 +213,7 @@ test('marks and undos made offline reach the server after a restart, and spare a
   const [, opened] = await postMany(boardId, 3);
   const device = start(student);
   await Promise.all([device.feed.refresh(), device.reads.refresh()]);
-  await eventually(() => unreadCount(device.reads.store.getState(), null)).toBe(3);
+  await pollValue(() => unreadCount(device.reads.store.getState(), null)).toBe(3);
 
   device.network.up = false;
   const waiting = await post(boardId);
@@ -205,5 +226,32 @@ test('marks and undos made offline reach the server after a restart, and spare a
   await device.quit();
 
   start(student, device.disk);
-  await eventually(async () => (await student.api('GET /unread')).items[0].unreadIds).toEqual([waiting]);
+  await pollValue(async () => (await student.api('GET /unread')).items[0].unreadIds).toEqual([waiting]);
+});
+
+test('a read mark that the server refuses does not block later marks', async () => {
+  const { student, boardId } = await followerOfNewBoard();
+  await post(boardId);
+  const device = start(student);
+  await Promise.all([device.feed.refresh(), device.reads.refresh()]);
+
+  device.reads.markRead('invalid-id');
+  device.reads.markAllRead(null);
+
+  await pollValue(async () => (await student.api('GET /unread')).items[0].unreadIds).toEqual([]);
+});
+
+test("a read mark is sent again after a proxy's 404", async () => {
+  const { student, boardId } = await followerOfNewBoard();
+  const id = await post(boardId);
+  const api = vi.fn(student.api);
+  const device = start({ ...student, api });
+  await device.feed.store.restored;
+
+  api.mockRejectedValueOnce(new ApiError(404, 'unexpected_reply', 'PUT /reads answered 404.'));
+  device.reads.markRead(id);
+  await pollValue(() => device.requests).toContain('PUT /reads');
+  device.resync('reconnected');
+
+  await pollValue(async () => (await student.api('GET /unread')).items[0].unreadIds).toEqual([]);
 });

@@ -14,3 +14,7 @@ export class ApiError extends Error {
     this.code = code;
   }
 }
+
+/** Whether the API itself refused the request as invalid, so that sending it again cannot succeed. */
+export const isPermanentRefusal = (error: unknown): boolean =>
+  error instanceof ApiError && error.code !== 'unexpected_reply' && [400, 404].includes(error.status);

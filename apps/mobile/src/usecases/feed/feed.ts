@@ -47,7 +47,7 @@ export const createFeed = (scope: AccountScope, boards: Boards): Feed => {
     // With rows to show, the last failure is old news while this try is under way.
     if (store.getState().copy) store.setState({ error: null });
     try {
-      const changes = await loader.catchUp({ mayReplace: reveal });
+      const changes = await loader.syncChanges({ mayReplace: reveal });
       if (closed) return;
       store.setState(({ copy }) => ({
         // A post hinted at while the reply was on its way may not be in it, and then keeps its pill.

@@ -18,8 +18,8 @@ import type { Boards } from '../boards';
 import { type FeedStore, OFFLINE_POSTS } from './feedStore';
 
 type FeedLoader = {
-  /** Patches the copy with what changed. Where it cannot be patched, `mayReplace` lets it start again from page one. */
-  catchUp: (options: { mayReplace: boolean }) => Promise<Changes>;
+  /** Fetches the changes and patches the copy. If they are incomplete, `mayReplace` allows a reload of page one. */
+  syncChanges: (options: { mayReplace: boolean }) => Promise<Changes>;
   loadMore: (filter: FeedFilter, limit?: number) => Promise<void>;
   /** Loads on until the device holds all that it keeps for offline reading. */
   topUp: () => Promise<void>;
@@ -31,22 +31,24 @@ const followedIds = (boards: Board[]): BoardId[] => boards.filter((board) => boa
 
 /** The requests that fill the feed's copy. */
 export const createFeedLoader = ({ api, queryClient }: AccountScope, boards: Boards, store: FeedStore): FeedLoader => {
-  // A page that was on its way during a takedown must not bring the post back.
+  // Filters a taken-down post out of the pages that were in flight during the takedown.
   const hiddenIds = new Set<string>();
   const setCopy = (copy: FeedCopy): void => store.setState({ copy: withoutPosts(copy, hiddenIds) });
   const lacksBoard = (copy: FeedCopy): boolean =>
     followedIds(boards.list.current() ?? []).some((id) => !copy.boardIds.includes(id));
 
-  const startAgain = async (changes: Changes): Promise<void> => {
-    const listed = boards.list.current();
+  const reloadFirstPage = async (changes: Changes): Promise<void> => {
+    const cachedBoards = boards.list.current();
     const [boardList, page] = await Promise.all([
-      listed ?? api('GET /boards').then(({ items }) => items),
+      cachedBoards ?? api('GET /boards').then(({ items }) => items),
       api('GET /announcements', { query: { limit: PAGE_SIZE } }),
     ]);
     if (!boards.list.current()) queryClient.setQueryData(boards.list.options.queryKey, boardList);
 
     const boardIds = followedIds(boardList);
-    if (boardIds.join() !== followedIds(boards.list.current() ?? []).join()) return startAgain(changes);
+    if (boardIds.join() !== followedIds(boards.list.current() ?? []).join()) return reloadFirstPage(changes);
+    // `page` is newer than every known takedown, and may contain a post whose takedown was undone.
+    hiddenIds.clear();
     setCopy(startCopy(boardIds, changes.revision, page));
     store.setState({ outdated: false });
   };
@@ -80,11 +82,12 @@ export const createFeedLoader = ({ api, queryClient }: AccountScope, boards: Boa
   return {
     loadMore,
     topUp,
-    catchUp: async ({ mayReplace }) => {
+    syncChanges: async ({ mayReplace }) => {
       const changes = await api('GET /changes', { query: { since: store.getState().copy?.revision } });
       changes.hiddenIds.forEach((id) => hiddenIds.add(id));
+      changes.items.forEach(({ id }) => hiddenIds.delete(id));
       const { copy } = store.getState();
-      if (!copy || lacksBoard(copy) || (!changes.complete && mayReplace)) await startAgain(changes);
+      if (!copy || lacksBoard(copy) || (!changes.complete && mayReplace)) await reloadFirstPage(changes);
       else if (changes.complete) setCopy(withChanges(copy, changes));
       else store.setState({ outdated: true });
       return changes;
