@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 
-import { createDatabaseIfMissing, openDevNotes } from './devDatabase';
+import { createDatabaseIfMissing } from './devDatabase';
+import { openDevNotes } from './devNotes';
 
 /** An undefined `boardsFile` selects the sample campus. */
 type CatalogueChoice = { boardsFile?: string };

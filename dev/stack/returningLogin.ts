@@ -1,7 +1,7 @@
 import { type ApiClient, PROVIDERS } from '@kkachi/api';
 import type { Context } from '@kkachi/server/context.ts';
 
-import type { DevNotes } from './devDatabase';
+import type { DevNotes } from './devNotes';
 import { signIn } from './signIn';
 import type { DevStack } from './startDevStack';
 

@@ -12,7 +12,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { collectBoard } from '../campus/collected';
 import { openSampleCampus } from '../campus/sample/openSampleCampus';
 import { createRoutinePosts } from '../campus/sample/routinePosts';
-import { openDevNotes } from '../stack/devDatabase';
+import { openDevNotes } from '../stack/devNotes';
 import { startDevStack } from '../stack/startDevStack';
 
 const FIRST_RUN = new Date('2026-12-28T10:00:00+09:00');

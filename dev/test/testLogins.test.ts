@@ -1,39 +1,21 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-
 import { type Provider, PROVIDERS } from '@kkachi/api';
-import { clientFor, startTestServer } from '@kkachi/server/test/support/testServer.ts';
-import express from 'express';
+import { clientFor } from '@kkachi/server/test/support/testServer.ts';
 import { afterAll, expect, test } from 'vitest';
 
-import { fetchTestCredential } from '../logins/credential';
-import { createStandInProviders } from '../providers';
+import { startSignInServer } from '../providers/startSignInServer';
 
-const providers = await createStandInProviders();
-const answered: string[] = [];
-const host = express()
-  .use((request, response, next) => {
-    response.on('finish', () => answered.push(`${response.statusCode} ${request.originalUrl}`));
-    next();
-  })
-  .use('/providers', providers.router)
-  .listen(0, '127.0.0.1');
-await once(host, 'listening');
-const devUrl = `http://127.0.0.1:${(host.address() as AddressInfo).port}`;
-const server = await startTestServer({
-  environment: providers.environment,
-  ports: { providerEndpoints: providers.endpointsAt(`${devUrl}/providers`) },
-});
+const server = await startSignInServer();
+afterAll(server.stop);
 
-afterAll(async () => {
-  await server.stop();
-  host.close();
-});
+const providerResponses: string[] = [];
+server.providerServer.prependListener('request', ({ url }, response) =>
+  response.on('finish', () => providerResponses.push(`${response.statusCode} ${url}`)),
+);
 
 const signIn = async (provider: Provider, name: string) =>
   server.visitor('POST /auth/{provider}', {
     params: { provider },
-    body: await fetchTestCredential(devUrl, provider, name),
+    body: await server.issueCredential(provider, name),
   });
 
 test.each(PROVIDERS)('a %s test login passes the real verifier, as the same student each time', async (provider) => {
@@ -56,9 +38,9 @@ test.each([
   ['apple', '/auth/revoke'],
 ] as const)('deleting a %s test login unlinks it, and the same name starts afresh', async (provider, path) => {
   const { token } = await signIn(provider, 'leaver');
-  const credential = await fetchTestCredential(devUrl, provider, 'leaver');
+  const credential = await server.issueCredential(provider, 'leaver');
   await clientFor(server.url, token)('DELETE /me', { body: { credential } });
 
-  await expect.poll(() => answered, { timeout: 10_000 }).toContain(`200 /providers${path}`);
+  await expect.poll(() => providerResponses, { timeout: 10_000 }).toContain(`200 /providers${path}`);
   expect((await signIn(provider, 'leaver')).isNew).toBe(true);
 });

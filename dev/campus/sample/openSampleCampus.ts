@@ -1,7 +1,7 @@
 import { type KstDay, kstDay } from '@kkachi/rules';
 import { memoize } from 'es-toolkit';
 
-import type { DevNotes } from '../../stack/devDatabase';
+import type { DevNotes } from '../../stack/devNotes';
 import { type Campus, type CampusPost, createCampus } from '../campus';
 import { sampleBoards } from './boards';
 import { documentRenderers } from './documents';

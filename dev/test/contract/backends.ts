@@ -1,27 +1,13 @@
-import { createServer } from 'node:http';
-
-import type { Provider } from '@kkachi/api';
 import { startMockApi } from '@kkachi/mobile/test/mockApi/index.ts';
 import { setMinVersions } from '@kkachi/server/config/minVersions.ts';
 import { addAnnouncement, addBoard } from '@kkachi/server/test/support/records.ts';
-import { startTestServer } from '@kkachi/server/test/support/testServer.ts';
-import express from 'express';
 import { z } from 'zod';
 
-import { fetchTestCredential } from '../../logins/credential';
-import { createStandInProviders } from '../../providers';
-import { urlAt } from '../../stack/devSettings';
-import { close, listen } from '../../stack/listen';
+import { startSignInServer } from '../../providers/startSignInServer';
 
 /** The real server and PostgreSQL, behind the same interface as the mock. */
 const startRealApi = async () => {
-  const providers = await createStandInProviders();
-  const providerServer = createServer(express().use('/providers', providers.router));
-  const providerUrl = urlAt(await listen(providerServer, 0, 'WEB_PORT'));
-  const server = await startTestServer({
-    environment: providers.environment,
-    ports: { now: () => new Date(), providerEndpoints: providers.endpointsAt(`${providerUrl}/providers`) },
-  });
+  const server = await startSignInServer({ now: () => new Date() });
 
   return {
     apiUrl: server.url,
@@ -33,8 +19,8 @@ const startRealApi = async () => {
         deadlineAt: deadlineAt && new Date(deadlineAt),
       }),
     setMinVersions: (versions) => setMinVersions(server.db, versions),
-    issueCredential: (provider: Provider, name: string) => fetchTestCredential(providerUrl, provider, name),
-    stop: () => Promise.all([server.stop(), close(providerServer)]),
+    issueCredential: server.issueCredential,
+    stop: server.stop,
   };
 };
 

@@ -1,12 +1,11 @@
 import { createHash } from 'node:crypto';
 
-import { ApiError } from '@kkachi/api';
 import { and, arrayContains, eq, lt, not, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
-import { announcements } from '../db/schema/announcements';
 import { memos } from '../db/schema/memos';
 import { hintUsers } from '../events/publish';
+import { requireAnnouncement } from '../feed/requireAnnouncement';
 
 export type MemoRow = typeof memos.$inferSelect;
 type MemoEdit = Pick<MemoRow, 'userId' | 'announcementId' | 'text' | 'updatedAt'>;
@@ -20,9 +19,7 @@ const hashEdit = ({ text, updatedAt }: MemoEdit): string =>
 export const applyMemoEdit = async ({ db, now }: Context, edit: MemoEdit): Promise<MemoRow> => {
   const { userId, announcementId } = edit;
   // A hidden announcement counts, because the edit may have been queued before the takedown.
-  if ((await db.$count(announcements, eq(announcements.id, announcementId))) === 0) {
-    throw new ApiError(404, 'not_found', `There is no announcement ${announcementId}`);
-  }
+  await requireAnnouncement(db, announcementId);
 
   const serverTime = now();
   const editHash = hashEdit(edit);

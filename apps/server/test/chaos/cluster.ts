@@ -1,11 +1,10 @@
-import { type ChildProcess, fork } from 'node:child_process';
-import { once } from 'node:events';
 import { join } from 'node:path';
 
 import { onTestFinished } from 'vitest';
 
 import { bundleEntryPoint, getBundlePath } from '../support/bundleEntryPoint';
 import { queryAsAdmin } from '../support/databases';
+import { forkProcess } from '../support/forkProcess';
 import { testEnvironment } from '../support/testServer';
 
 const ENTRY_POINT = join(import.meta.dirname, 'serverMain.ts');
@@ -21,15 +20,12 @@ const createServerProcess = (database, role: string, index: number) => {
     BOARDS_FILE: join(import.meta.dirname, 'emptyCatalogue.yaml'),
     LOG_LEVEL: 'silent',
   };
-  let child: ChildProcess;
-  let exited: Promise<unknown[]>;
+  let forked: ReturnType<typeof forkProcess>;
   let url: string | undefined;
 
-  /** Returns the exit code, or null if the signal ended the process. */
-  const stop = async (signal: NodeJS.Signals) => {
+  const stop = (signal: NodeJS.Signals) => {
     url = undefined;
-    child.kill(signal);
-    return (await exited)[0];
+    return forked.stop(signal);
   };
   onTestFinished(() => stop('SIGKILL'));
 
@@ -38,13 +34,11 @@ const createServerProcess = (database, role: string, index: number) => {
     stop,
     /** Undefined while the process is down. */
     getUrl: () => url,
-    hasCrashed: () => Boolean(child.exitCode),
+    hasCrashed: () => Boolean(forked.child.exitCode),
     /** The process's clock is fixed at `time`. */
     start: async (time: string) => {
-      child = fork(getBundlePath(ENTRY_POINT), [JSON.stringify({ environment, time })], { execArgv: [] });
-      exited = once(child, 'exit');
-      const failed = exited.then(([exitCode]) => Promise.reject(new Error(`${name} exited with code ${exitCode}`)));
-      const [{ port }] = await Promise.race([once(child, 'message'), failed]);
+      forked = forkProcess(getBundlePath(ENTRY_POINT), [JSON.stringify({ environment, time })], { execArgv: [] });
+      const { port } = await forked.receiveMessage();
       url = `http://127.0.0.1:${port}`;
     },
     terminateConnections: () =>

@@ -6,10 +6,11 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { openSession } from '../../src/accounts/sessions';
 import { createEventStreams } from '../../src/events/eventStreams';
-import { eventually, openEventStream } from '../support/eventStream';
+import { openEventStream } from '../support/eventStream';
 import { addFollower } from '../support/follower';
 import { addAnnouncement, addBoard, updateAnnouncement } from '../support/records';
 import { clientFor, startTestServer } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
 
 let server;
 beforeAll(async () => void (server = await startTestServer()));
@@ -40,10 +41,10 @@ test('tells of the boards that are followed at that moment', async () => {
 
   await post(dropped);
   const id = await post(added, { topics: ['event'] });
-  await eventually(() => expect(postsHints(stream)).toHaveLength(1));
+  await waitUntil(() => expect(postsHints(stream)).toHaveLength(1));
   await updateAnnouncement(server.context, id, { hidden: true });
 
-  await eventually(() =>
+  await waitUntil(() =>
     expect(postsHints(stream)).toEqual([
       postsHint(added, { arrived: [{ id, topics: ['event'] }] }),
       postsHint(added, { changed: [id] }),
@@ -59,7 +60,7 @@ test('a first collection’s old post is a change and not an arrival', async () 
   const stream = await openEventStream(server.url, token);
   const id = await post(board, { backfilled: true, postedAt: new Date('2027-02-01') });
 
-  await eventually(() => expect(postsHints(stream)).toEqual([postsHint(board, { changed: [id] })]));
+  await waitUntil(() => expect(postsHints(stream)).toEqual([postsHint(board, { changed: [id] })]));
 });
 
 test('a student’s writes reach all of their devices and nobody else', async () => {
@@ -72,7 +73,7 @@ test('a student’s writes reach all of their devices and nobody else', async ()
   await other.api('PUT /reads/through', { body: { items: [] } });
 
   const mine = [{ type: 'boards' }, { type: 'reads' }];
-  await eventually(() =>
+  await waitUntil(() =>
     expect([phone.hints(), tablet.hints(), others.hints()]).toEqual([mine, mine, [{ type: 'reads' }]]),
   );
 });
@@ -83,7 +84,7 @@ test('signing out ends that session’s stream and no other', async () => {
   const [kept, revoked] = [await openEventStream(server.url, token), await openEventStream(server.url, leaving)];
 
   await clientFor(server.url, leaving)('POST /auth/logout');
-  await eventually(() => expect(revoked.ended).toBe(true));
+  await waitUntil(() => expect(revoked.ended).toBe(true));
   expect(kept.ended).toBe(false);
 });
 
@@ -92,7 +93,7 @@ test('an account’s seventeenth stream ends its oldest', async () => {
   const streams = [];
   while (streams.length < 17) streams.push(await openEventStream(server.url, token));
 
-  await eventually(() => expect(streams.filter((stream) => stream.ended)).toEqual([streams[0]]));
+  await waitUntil(() => expect(streams.filter((stream) => stream.ended)).toEqual([streams[0]]));
 });
 
 test('a HEAD request gets the headers without holding a stream open', async () => {

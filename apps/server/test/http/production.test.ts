@@ -7,10 +7,11 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { startApi } from '../../src/http/startApi';
 import { createLogger } from '../../src/logger';
-import { eventually, openEventStream } from '../support/eventStream';
+import { openEventStream } from '../support/eventStream';
 import { addFollower } from '../support/follower';
 import { addAnnouncement } from '../support/records';
 import { clientFor, startTestServer } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
 
 const start = async (environment) => {
   const server = await startTestServer({ environment });
@@ -92,7 +93,7 @@ test('a database outage answers 503 and ends the streams, and all works again af
   const before = await openEventStream(server.url, token);
 
   const comeBack = await server.database.goDown();
-  await eventually(() => expect(before.ended).toBe(true));
+  await waitUntil(() => expect(before.ended).toBe(true));
   await expect(api('GET /boards')).rejects.toMatchObject({ status: 503, code: 'unavailable' });
   await expect(server.visitor('GET /health')).rejects.toMatchObject({ status: 503 });
 
@@ -100,7 +101,7 @@ test('a database outage answers 503 and ends the streams, and all works again af
   const after = await openEventStream(server.url, token);
   const id = await addAnnouncement(server.context, board);
   expect(await feed()).toEqual([id]);
-  await eventually(() => expect(after.hints()).toMatchObject([{ arrived: [{ id }] }]));
+  await waitUntil(() => expect(after.hints()).toMatchObject([{ arrived: [{ id }] }]));
 });
 
 test('stopping ends the streams and finishes a request that is under way', async () => {
@@ -116,7 +117,7 @@ test('stopping ends the streams and finishes a request that is under way', async
   await once(slow, 'continue');
 
   const stopped = api.stop();
-  await eventually(() => expect(stream.ended).toBe(true));
+  await waitUntil(() => expect(stream.ended).toBe(true));
   const [response] = await once(slow.end('{"ids":[]}'), 'response');
   expect(response.statusCode).toBe(204);
   await stopped;

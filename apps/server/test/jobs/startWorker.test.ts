@@ -3,8 +3,8 @@ import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { requestRun } from '../../src/jobs/queue';
 import { startWorker } from '../../src/jobs/startWorker';
-import { eventually } from '../support/eventStream';
 import { startTestServer } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
 
 let server, worker;
 beforeEach(async () => void (server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } })));
@@ -17,12 +17,12 @@ const queuedJobs = async () => (await server.db.execute(sql`select * from graphi
 
 test('one lane never waits behind another', async () => {
   const done = [];
-  const slow = () => eventually(() => expect(done).toEqual(['quick'])).then(() => done.push('slow'));
+  const slow = () => waitUntil(() => expect(done).toEqual(['quick'])).then(() => done.push('slow'));
   await work({ slow }, { quick: () => done.push('quick') });
 
   await requestRun(server.db, 'slow');
   await requestRun(server.db, 'quick');
-  await eventually(() => expect(done).toEqual(['quick', 'slow']));
+  await waitUntil(() => expect(done).toEqual(['quick', 'slow']));
 });
 
 test('a job that the database’s outage interrupted runs again once it is back', async () => {
@@ -33,15 +33,15 @@ test('a job that the database’s outage interrupted runs again once it is back'
   await work({ task });
 
   await requestRun(server.db, 'task');
-  await eventually(() => expect(runs).toBe(2));
-  await eventually(async () => expect(await queuedJobs()).toEqual([]));
+  await waitUntil(() => expect(runs).toBe(2));
+  await waitUntil(async () => expect(await queuedJobs()).toEqual([]));
 });
 
 test('a failed job’s record holds none of its query’s values', async () => {
   await work({ task: () => server.db.execute(sql`select ${'secret'} from nowhere`) });
 
   await requestRun(server.db, 'task');
-  await eventually(async () =>
+  await waitUntil(async () =>
     expect(await queuedJobs()).toMatchObject([{ last_error: 'relation "nowhere" does not exist' }]),
   );
 });

@@ -3,17 +3,23 @@ import { userInfo } from 'node:os';
 
 import pg from 'pg';
 
+import { getClientConfig } from '../../src/db/connection';
+
 /** The dev database. Scratch databases are made beside it, on the same server. */
 export const localDatabaseUrl =
   process.env.DATABASE_URL ?? `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/kkachi_dev`;
 
 export const siblingDatabaseUrl = (name: string) => Object.assign(new URL(localDatabaseUrl), { pathname: name }).href;
 
-export const queryAsAdmin = async (statement: string, values?: unknown[]) => {
-  const client = new pg.Client(siblingDatabaseUrl('postgres'));
+/** Runs one statement on a connection of its own. */
+export const queryDatabase = async (url: string, statement: string, values?: unknown[]) => {
+  const client = new pg.Client(getClientConfig(url));
   await client.connect();
   return client.query(statement, values).finally(() => client.end());
 };
+
+export const queryAsAdmin = (statement: string, values?: unknown[]) =>
+  queryDatabase(siblingDatabaseUrl('postgres'), statement, values);
 
 export const createScratchDatabase = async (options = '') => {
   const name = `kkachi_test_${randomBytes(6).toString('hex')}`;

@@ -1,7 +1,5 @@
 import { onTestFinished, vi } from 'vitest';
 
-export const eventually = <Result>(check: () => Result) => vi.waitFor(check, { timeout: 30_000, interval: 20 });
-
 /** Opens `GET /events` for the length of the test, and answers once its first heartbeat has come. */
 export const openEventStream = async (url: string, token: string) => {
   const abort = new AbortController();
