@@ -58,10 +58,7 @@ export const createCheckedDevice = ({ clock, random, model }: Options) => {
     deliveries,
     signIn: async (student: StudentState, sessionApi: ApiClient) => {
       await phone.switchSession(sessionApi);
-      // Signing out wipes the app's record of shown ids, so a worker that is late today may repeat today's reminders.
-      for (const alertKey of shownKeys) {
-        if (student !== state.student || isTodaysReminder(alertKey)) shownKeys.delete(alertKey);
-      }
+      if (student !== state?.student) shownKeys.clear();
       state = { student, signedInAt: clock.time, expectedKeys: new Set() };
     },
     syncAlerts: async (routeToFail?: string) => {

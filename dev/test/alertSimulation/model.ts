@@ -144,7 +144,9 @@ export const createModel = (students: StudentState[]) => {
     const plannedReminders = sortBy(unsentReminders, ['priority', 'day', 'deadline'])
       .slice(0, MAX_TRIGGER_COUNT)
       .filter(({ day, alertKey }) => getMorningTime(day) > now || expectedKeys.has(alertKey));
-    const dueReminders = reminders.filter(({ day, ledgerKey }) => isInOutbox(ledgerKey, kstInstant(day).getTime()));
+    const dueReminders = reminders.filter(
+      ({ day, ledgerKey }) => signedInAt <= getMorningTime(day) && isInOutbox(ledgerKey, kstInstant(day).getTime()),
+    );
     const newPosts = posts.filter(
       (post) =>
         !isQuietHour && isPostWatched(student, post) && isInOutbox(`${post.id} post`, now - NEW_POST_LIFETIME_MS),

@@ -19,10 +19,10 @@ export const registerDevice = async (
         and(ne(deviceTokens.token, token), eq(deviceTokens.sessionId, sessionId)),
       ),
     );
-  const seen = { platform, lastSeen: now() };
+  const updatedFields = { platform, lastSeen: now() };
   await db
     .insert(deviceTokens)
-    .values({ userId, sessionId, token, ...seen })
+    .values({ userId, sessionId, token, registeredAt: now(), ...updatedFields })
     .onConflictDoNothing();
-  await db.update(deviceTokens).set(seen).where(eq(deviceTokens.sessionId, sessionId));
+  await db.update(deviceTokens).set(updatedFields).where(eq(deviceTokens.sessionId, sessionId));
 };

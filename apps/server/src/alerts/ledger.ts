@@ -27,19 +27,22 @@ export const hintAlerts = (students: SQL): SQL => sql`
 
 /**
  * Enters `alerts` (user_id, kind, announcement_id, occasion) in the ledger and in the outbox of each of that student's
- * devices, in one statement. What the ledger holds already is left out.
+ * devices, in one statement. Alerts that are already in the ledger are skipped, and so are devices that registered
+ * after `registeredBy`.
  */
-export const buildSendStatement = (alerts: SQL, now: Date): SQL => sql`
+export const buildSendStatement = (alerts: SQL, now: Date, registeredBy?: Date): SQL => sql`
   with sent as (
     insert into ${sentAlerts} (user_id, kind, announcement_id, occasion, sent_at, outboxes)
     select user_id, kind, announcement_id, occasion, ${now}, coalesce(devices.ids, '{}')
     from (${alerts}) alerts
-    left join (select user_id, array_agg(id) ids from ${deviceTokens} group by user_id) devices using (user_id)
+    left join (
+      select user_id, array_agg(id) ids from ${deviceTokens}
+      where registered_at <= ${registeredBy ?? 'infinity'} group by user_id) devices using (user_id)
     order by user_id, kind, announcement_id
     on conflict do nothing
     returning user_id)
   ${hintAlerts(sql`sent`)}`;
 
-export const sendAlerts = async (db: Queryable, alerts: SQL, now: Date): Promise<void> => {
-  await db.execute(buildSendStatement(alerts, now));
+export const sendAlerts = async (db: Queryable, alerts: SQL, now: Date, registeredBy?: Date): Promise<void> => {
+  await db.execute(buildSendStatement(alerts, now, registeredBy));
 };

@@ -12,12 +12,15 @@ import { remindersOfDay } from './reminders';
 const LEDGER_DAYS = 60;
 
 /** Sends those of today's reminders that have not gone out, whatever the hour. */
-export const sendMorningAlerts = ({ db, now }: { db: Queryable; now: Context['now'] }): Promise<void> =>
+export const sendMorningAlerts = (
+  { db, now }: { db: Queryable; now: Context['now'] },
+  registeredBy?: Date,
+): Promise<void> =>
   db.transaction(async (tx) => {
     // Keeps a whole morning's sort off the disk.
     await tx.execute(sql`set local work_mem = '64MB'`);
     const time = now();
-    await sendAlerts(tx, remindersOfDay(time), time);
+    await sendAlerts(tx, remindersOfDay(time), time, registeredBy);
   });
 
 /**
@@ -31,7 +34,8 @@ export const sendMorningIfDue = async ({ db, now }: Context): Promise<void> => {
 
   const sent = await db.transaction(async (tx) => {
     const [claim] = await tx.insert(sentMornings).values({ day }).onConflictDoNothing().returning();
-    if (claim) await sendMorningAlerts({ db: tx, now: () => time });
+    // A late run skips devices registered since 09:00: their triggers may have fired under the previous session.
+    if (claim) await sendMorningAlerts({ db: tx, now: () => time }, kstInstant(day, MORNING));
     return claim !== undefined;
   });
   if (!sent) return;

@@ -62,6 +62,16 @@ describe('the morning job', () => {
     expect(await caughtUp.receive()).toMatchObject([{ leadDay: 3 }]);
   });
 
+  test('skips a device that registered after 09:00 when it catches up', async () => {
+    const student = await studentWithDeadline();
+    campus.server.setTime(at(0, '10:00'));
+    const laterDevice = await campus.addDevice(student.userId);
+
+    await campus.reach(0, '15:00');
+    expect(await student.receive()).toHaveLength(1);
+    expect(await laterDevice.receive()).toEqual([]);
+  });
+
   test('is done by the next run when its worker is killed half-way', async () => {
     const { db, context } = campus.server;
     const student = await studentWithDeadline();

@@ -39,6 +39,7 @@ export const deviceTokens = pgTable(
     /** An installation id that the app makes. */
     token: text().notNull().unique('device_tokens_token'),
     platform: devicePlatformEnum().notNull(),
+    registeredAt: instant().notNull(),
     lastSeen: instant().notNull(),
   },
   (table) => [index().on(table.userId)],
