@@ -41,7 +41,7 @@ test('paging shows every post once and in order while new posts arrive', async (
 
   const seenTitles = new Set();
   await expect(async () => {
-    const titles = await getTitles(page);
+    const titles = await getTitles(page, { inViewport: true });
     titles.forEach((title) => seenTitles.add(title));
     await getRow(page, titles.at(-1)).evaluate((row) => row.scrollIntoView({ block: 'center' }));
     expect(seenTitles).toContain('Post 75.');

@@ -8,13 +8,19 @@ export const getUnreadDot = (page: Page, title: string) => getRow(page, title).g
 export const getBadge = (page: Page, title: string) => getRow(page, title).locator('[role=img]');
 
 /** Sorted by screen position, because the list recycles rows out of DOM order. */
-export const getTitles = (page: Page) =>
-  page.getByTestId('announcement-title').evaluateAll((nodes) =>
-    nodes
-      .filter((node) => !node.closest('[aria-hidden=true]'))
-      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((node) => node.textContent),
-  );
+export const getTitles = async (page: Page, { inViewport = false } = {}) => {
+  const rows = await page
+    .getByTestId('announcement-title')
+    .evaluateAll((nodes) =>
+      nodes
+        .filter((node) => !node.closest('[aria-hidden=true]'))
+        .map((node) => ({ title: node.textContent, top: node.getBoundingClientRect().top })),
+    );
+  return rows
+    .filter(({ top }) => !inViewport || (top >= 0 && top < page.viewportSize()!.height))
+    .sort((a, b) => a.top - b.top)
+    .map(({ title }) => title);
+};
 
 export const expectTitles = (page: Page, expected: string[]) => expect.poll(() => getTitles(page)).toEqual(expected);
 

@@ -40,6 +40,7 @@ CREATE TABLE "device_tokens" (
 	"session_id" uuid NOT NULL,
 	"token" text NOT NULL,
 	"platform" "device_platform" NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL,
 	"last_seen" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "device_tokens_session" UNIQUE("session_id"),
 	CONSTRAINT "device_tokens_token" UNIQUE("token")
