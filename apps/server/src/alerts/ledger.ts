@@ -2,11 +2,9 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Queryable } from '../db/database';
 import { deviceTokens, sentAlerts } from '../db/schema/alerts';
-import { type Envelope, HINT_CHANNEL } from '../events/publish';
+import { type Envelope, HINT_CHANNEL, USERS_PER_ENVELOPE } from '../events/publish';
 import { koreanDayOf } from './alertHours';
 
-// A notification holds 8,000 bytes at most.
-const USERS_PER_HINT = 150;
 const HINT: Envelope['hint'] = { type: 'alerts' };
 
 /** An announcement has one reminder a morning at most, so a phone can tell it whatever the deadline has done since. */
@@ -18,12 +16,12 @@ export const sentAlertId: SQL = sql`(case when ${sentAlerts.kind} in ('reminder'
   then ${reminderId(sentAlerts.announcementId, koreanDayOf(sentAlerts.sentAt))}
   else concat_ws('-', ${sentAlerts.kind}, ${sentAlerts.announcementId}, nullif(${sentAlerts.occasion}, '')) end)`;
 
-/** Has the open apps of each `user_id` in `students` sync. The ids never leave the database, however many they are. */
+/** Sends an `alerts` hint to each `user_id` in `students`, without reading the ids out of the database. */
 export const hintAlerts = (students: SQL): SQL => sql`
   select count(pg_notify(${HINT_CHANNEL}, envelope::text)) from (
     select json_build_object('userIds', array_agg(user_id), 'hint', ${JSON.stringify(HINT)}::json) envelope
-    from (select user_id, row_number() over () place from ${students} students group by user_id) numbered
-    group by place / ${USERS_PER_HINT}) envelopes`;
+    from (select user_id, row_number() over () row_index from ${students} students group by user_id) numbered
+    group by row_index / ${USERS_PER_ENVELOPE}) envelopes`;
 
 /**
  * Enters `alerts` (user_id, kind, announcement_id, occasion) in the ledger and in the outbox of each of that student's

@@ -1,8 +1,8 @@
 import { ApiError, type Keyword, keywordTerms, MAX_KEYWORDS, type RawReplyOf } from '@kkachi/api';
 import { and, eq } from 'drizzle-orm';
 
+import { lockUser } from '../accounts/lockUser';
 import type { Context } from '../context';
-import { users } from '../db/schema/accounts';
 import { boardBells, keywords } from '../db/schema/alerts';
 import { subscriptions } from '../db/schema/boards';
 
@@ -33,8 +33,7 @@ export const turnBellOn = ({ db, now }: Context, userId: string, boardId: string
 
 export const putKeyword = ({ db, now }: Context, userId: string, choice: Omit<Keyword, 'id'>): Promise<Keyword> =>
   db.transaction(async (tx) => {
-    // Two devices take turns, or each could add a twentieth.
-    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+    await lockUser(tx, userId);
     const [keyword] = await tx
       .insert(keywords)
       .values({ userId, terms: keywordTerms(choice.text), createdAt: now(), ...choice })

@@ -11,7 +11,7 @@ export const HINT_CHANNEL = 'hints';
 export type Envelope = { userIds?: string[]; hint: z.input<typeof hintSchema> };
 
 // A notification holds 8,000 bytes at most.
-const USERS_PER_ENVELOPE = 150;
+export const USERS_PER_ENVELOPE = 150;
 
 /** Inside a transaction, the hints go out when it commits. */
 export const publishHints = async (db: Queryable, envelopes: Envelope[]): Promise<void> => {

@@ -2,25 +2,20 @@ import { ApiError, MAX_SAVED_ITEMS, type savedRoutes } from '@kkachi/api';
 import { groupByDeadlineStatus, kstDay } from '@kkachi/rules';
 import { and, count, desc, eq, ne, not } from 'drizzle-orm';
 
+import { lockUser } from '../accounts/lockUser';
 import type { Context } from '../context';
 import type { Queryable } from '../db/database';
-import { users } from '../db/schema/accounts';
 import { announcements } from '../db/schema/announcements';
 import { savedItems } from '../db/schema/saved';
 import { studentId } from '../db/statement';
 import { hintUsers } from '../events/publish';
 import { prepareAnnouncementList } from '../feed/announcementList';
+import { requireAnnouncement } from '../feed/requireAnnouncement';
 import type { Handlers } from '../http/handlers';
-
-const requireVisibleAnnouncement = async (db: Queryable, id: number): Promise<void> => {
-  const rowCount = await db.$count(announcements, and(eq(announcements.id, id), not(announcements.hidden)));
-  if (rowCount === 0) throw new ApiError(404, 'not_found', `There is no announcement ${id}`);
-};
 
 /** Hidden announcements do not count, because the student cannot see them to unsave them. */
 const requireCapacity = async (tx: Queryable, userId: string, announcementId: number): Promise<void> => {
-  // The row lock serializes one student's saves, so concurrent requests cannot exceed the limit.
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+  await lockUser(tx, userId);
   const [others] = await tx
     .select({ count: count() })
     .from(savedItems)
@@ -54,7 +49,7 @@ export const savedHandlers = (context: Context): Handlers<typeof savedRoutes> =>
     'PUT /saved/{id}': ({ userId, params, body }) =>
       db.transaction(async (tx) => {
         const announcementId = Number(params.id);
-        await requireVisibleAnnouncement(tx, announcementId);
+        await requireAnnouncement(tx, announcementId, not(announcements.hidden));
         await requireCapacity(tx, userId, announcementId);
 
         // Drizzle skips undefined values, so an omitted field keeps its stored value.
