@@ -1,7 +1,7 @@
 import { expect, expectAccessible } from '../support';
 import { createDraft, expectTray, expectTriggerTitles, launchAndRegister, openSettings, test } from './alertFixtures';
 
-const PERMISSION_REASON = 'Allow notifications to hear';
+const PERMISSION_REASON = 'Allow notifications to get';
 const CLOSES_NEXT_WEEK = createDraft('인턴 모집', '3. 19.(금)');
 const DEFAULT_TRIGGER_TITLES = ['D-1 · Closes Fri, Mar 19', 'D-3 · Closes Fri, Mar 19', 'D-day · Closes Fri, Mar 19'];
 
@@ -79,11 +79,11 @@ test('a denial shows the banner and "blocked", which clear on return from system
   await expect(getAlertsSwitch(page)).not.toBeChecked();
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: 'Alerts cannot ring' }).click();
+  await page.getByRole('button', { name: 'Notifications for Kkachi are off' }).click();
   await page.getByRole('switch', { name: 'Notifications' }).click();
   await page.getByRole('button', { name: 'Back to Kkachi' }).click();
   await expect(getAlertsSwitch(page)).toBeChecked();
-  await expect(page.getByText(/blocked|Alerts cannot ring/)).toHaveCount(0);
+  await expect(page.getByText(/blocked|Notifications for Kkachi are off/)).toHaveCount(0);
 });
 
 test("today's alert waits for permission, and shows once it is granted", async ({

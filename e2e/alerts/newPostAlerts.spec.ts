@@ -21,7 +21,7 @@ test("a bell alerts on its board's new posts only, in one stack", async ({ page,
   const otherBoard = await campus.addBoard();
   const student = await addStudent({ follows: [watchedBoard, otherBoard] });
   await openNewPostAlerts(phone, student);
-  await expect(page.getByText('you hear when your phone next wakes it')).toBeVisible();
+  await expect(page.getByText('they arrive when your phone next wakes it')).toBeVisible();
   await page.getByRole('switch', { name: watchedBoard.name, checked: false }).click();
   await expectWatches(student, { bells: [watchedBoard.id] });
   await expectAccessible(page);

@@ -95,7 +95,7 @@ test.describe('the board list', () => {
 
   test('says when a search matches nothing', async ({ page }) => {
     await page.getByRole('searchbox').fill('펭귄');
-    await expect(page.getByText('No board matches')).toBeVisible();
+    await expect(page.getByText('No matching boards')).toBeVisible();
   });
 
   test('lists the selected boards together', async ({ page }) => {

@@ -47,7 +47,7 @@ test('paging shows every post once and in order while new posts arrive', async (
     expect(seenTitles).toContain('Post 75.');
   }).toPass({ intervals: [50], timeout: 90_000 });
   expect([...seenTitles]).toEqual(posts.map((post) => post.title));
-  await expect(page.getByText('That is every announcement')).toBeVisible();
+  await expect(page.getByText('No more announcements')).toBeVisible();
 });
 
 test.describe('a scrolled feed', () => {

@@ -39,7 +39,7 @@ test('the card gives the badge, date, weekday, KST closing time and quoted line'
 test('saving a post without a deadline says so, and offers to set one', async ({ page, phone, student, posts }) => {
   await phone.launch(student);
   await getRowStar(page, posts.library).click();
-  await expect(page.getByText('With no deadline, it will bring no reminder')).toBeVisible();
+  await expect(page.getByText('Add a deadline to get reminders')).toBeVisible();
 
   await pressButton(page, 'Set deadline');
   await expect(getDay(page, 'Mar 9')).toBeDisabled();

@@ -62,7 +62,7 @@ test.each([[['Tabs']], [['BoardPicker']], [['Tabs', 'Detail', 'PosterViewer']]])
 );
 
 describe('the permission toast', () => {
-  const REASON = 'Allow notifications to hear';
+  const REASON = 'Allow notifications to get';
 
   test('waits until the visible toast is dismissed', () => {
     const { alerts, toasts, getToastMessage } = renderAlertHandling();

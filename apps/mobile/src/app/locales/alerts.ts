@@ -17,7 +17,7 @@ export const alerts = {
       },
       denied: {
         status: '차단됨',
-        sentence: '휴대폰 설정에서 까치의 알림이 꺼져 있어서 알려 드릴 수 없어요',
+        sentence: '휴대폰 설정에서 까치 알림이 꺼져 있어요',
         action: '설정 열기',
       },
     },
@@ -73,12 +73,12 @@ export const alerts = {
     permission: {
       undecided: {
         status: 'not allowed yet',
-        sentence: 'Allow notifications to hear of deadlines and new posts in time',
+        sentence: 'Allow notifications to get deadline and new-post alerts',
         action: 'Turn on',
       },
       denied: {
         status: 'blocked',
-        sentence: 'Alerts cannot ring, because Kkachi’s notifications are off in your phone’s settings',
+        sentence: 'Notifications for Kkachi are off in your phone’s settings',
         action: 'Open settings',
       },
     },
@@ -100,12 +100,12 @@ export const alerts = {
       keywordCount_one: '{{count}} keyword',
       keywordCount_other: '{{count}} keywords',
       howItArrives:
-        'While Kkachi is open, you hear at once. While it is closed, you hear when your phone next wakes it, which can take a while.',
-      quietHours: 'From 22:00 to 08:00 KST nothing rings. Those posts come together afterwards.',
+        'Alerts arrive right away while Kkachi is open. Otherwise they arrive when your phone next wakes it, which can take a while.',
+      quietHours: 'Posts from 22:00 to 08:00 KST are held and delivered together in the morning.',
     },
     bells: {
-      heading: 'Boards you follow',
-      none: 'Follow a board to turn its bell on',
+      heading: 'Subscribed boards',
+      none: 'Subscribe to a board to get alerts for its new posts',
       choose: 'Choose boards',
     },
     keywords: {

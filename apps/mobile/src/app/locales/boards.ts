@@ -29,7 +29,7 @@ export const boards = {
     inactive: 'No longer updated',
     done: 'Done',
     doneWithCount: 'Done',
-    noMatch: 'No board matches',
+    noMatch: 'No matching boards',
     noMatchHint: 'Try part of its Korean or English name',
     noneHere: 'No boards in this category',
     browse: 'Browse boards',

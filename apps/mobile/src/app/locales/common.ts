@@ -64,7 +64,7 @@ export const common = {
     unreachableHint: 'Check your internet connection and try again',
     failedTitle: 'This could not be loaded',
     failedHint: 'The server had a problem. Try again in a moment',
-    moreFailed: 'No more could be loaded',
+    moreFailed: 'Could not load more',
     moreOffline: 'More will load when you are connected',
     crashTitle: 'Something went wrong',
     crashHint: 'Your saved announcements and memos are safe',

@@ -24,7 +24,7 @@ export const detail = {
     alsoOn: '다른 게시판에도 올라왔어요',
     authority: '까치는 비공식 서비스예요. 언제나 원문이 기준이에요.',
     aboutService: '자세히',
-    cannotOpen: '이걸 열 수 있는 앱이 없어요',
+    cannotOpen: '이 링크를 열 수 있는 앱이 없어요',
     share: '공유',
     shareDeadline: '마감: {{when}}',
     shareFailed: '공유하지 못했어요',

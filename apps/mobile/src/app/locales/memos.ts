@@ -16,9 +16,9 @@ export const memos = {
     storageFailed: '기기에 저장하지 못했어요. 동기화될 때까지 앱을 닫지 마세요',
     remoteChange: { title: '다른 기기에서 메모를 고쳤어요', apply: '이 내용으로 바꾸기' },
     conflict: {
-      title: '다른 기기에서 더 나중에 고쳐서, 여기서 쓴 내용은 따로 남겨 뒀어요',
-      toast: '메모가 다른 기기에서 더 나중에 고친 내용으로 바뀌었어요',
-      toastWithTitle: '“{{title}}” 메모가 다른 기기에서 더 나중에 고친 내용으로 바뀌었어요',
+      title: '다른 기기의 최신 메모로 바뀌어서, 여기서 쓴 내용은 따로 남겨 뒀어요',
+      toast: '메모가 다른 기기의 최신 내용으로 바뀌었어요',
+      toastWithTitle: '“{{title}}” 메모가 다른 기기의 최신 내용으로 바뀌었어요',
       restore: '되살리기',
       discard: '버리기',
       restored: '여기서 쓴 내용을 되살렸어요',

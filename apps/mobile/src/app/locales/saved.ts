@@ -5,7 +5,7 @@ export const saved = {
     setDeadline: '마감일 정하기',
     unsaved: '저장을 취소했어요',
     undo: '되돌리기',
-    rolledBack: '바꾸지 못해서 원래대로 돌려놨어요',
+    rolledBack: '변경 내용을 저장하지 못했어요',
     overLimit: '공지는 {{limit}}개까지 저장할 수 있어요. 지난 공지를 정리해 주세요',
     applied: '신청 완료',
     deadline: { due: '{{deadline}} 마감', dateAndTime: '{{date}} {{time}}' },
@@ -30,7 +30,7 @@ export const saved = {
   },
   en: {
     save: 'Save',
-    savedWithoutDeadline: 'Saved. With no deadline, it will bring no reminder',
+    savedWithoutDeadline: 'Saved. Add a deadline to get reminders',
     setDeadline: 'Set deadline',
     unsaved: 'Removed from Saved',
     undo: 'Undo',
@@ -51,8 +51,8 @@ export const saved = {
     sheet: {
       title: 'My deadline',
       chooseDay: 'Choose a day',
-      hint: 'Only your badge, calendar and reminders follow it.',
-      hintAlsoSaves: 'This also saves the announcement. Only your badge, calendar and reminders follow the date.',
+      hint: 'Used only for your D-day, calendar and reminders.',
+      hintAlsoSaves: 'This also saves the announcement. The date is used only for your D-day, calendar and reminders.',
       offline: 'You can change this when you are connected.',
       clear: 'Clear my deadline',
     },

@@ -14,8 +14,8 @@ export const settings = {
     provider: { kakao: '카카오', naver: '네이버', google: 'Google', apple: 'Apple' },
     signOut: {
       action: '로그아웃',
-      title: '아직 보내지 못한 메모가 있어요',
-      message: '지금 로그아웃하면 이 기기에만 있는 메모 내용이 사라져요. 인터넷에 연결되면 자동으로 보내요.',
+      title: '동기화되지 않은 메모가 있어요',
+      message: '지금 로그아웃하면 이 기기에만 있는 메모 내용이 사라져요. 인터넷에 연결되면 자동으로 동기화돼요.',
       confirm: '그래도 로그아웃',
     },
     deletion: {
@@ -53,7 +53,7 @@ export const settings = {
       action: 'Sign out',
       title: 'Some memos are not synced yet',
       message:
-        'If you sign out now, memo edits that are only on this device are lost. They sync by themselves once you are connected.',
+        'If you sign out now, edits that are only on this device will be lost. They sync automatically once you are connected.',
       confirm: 'Sign out anyway',
     },
     deletion: {
