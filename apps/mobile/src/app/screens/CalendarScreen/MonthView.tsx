@@ -6,12 +6,12 @@ import { View } from 'react-native';
 
 import { findNextDeadlineDay, getDefaultDay, groupByDeadlineDay } from '../../../entities/deadlineCalendar';
 import { getMonth } from '../../../entities/kstMonth';
-import { MascotMessage } from '../../components/MascotMessage';
 import { MonthCalendar } from '../../components/MonthCalendar';
 import { useDateText } from '../../locales/useDateText';
 import { useToday } from '../../stores/useToday';
 import { themedStyles } from '../../styles/theme';
 import { EmptyDay } from './EmptyDay';
+import { EmptyMonth } from './EmptyMonth';
 import { SavedSectionList } from './SavedSectionList';
 
 export const MonthView = ({ items }: { items: Announcement[] }): ReactNode => {
@@ -27,7 +27,7 @@ export const MonthView = ({ items }: { items: Announcement[] }): ReactNode => {
 
   const emptyState =
     items.length === 0 ? (
-      <MascotMessage title={t('emptyMonth.title')} hint={t('emptyMonth.hint')} />
+      <EmptyMonth />
     ) : (
       <EmptyDay
         day={selectedDay}
