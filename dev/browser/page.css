@@ -44,6 +44,11 @@ body {
   scrollbar-width: none;
 }
 
+/* In Yoga, `flexShrink` defaults to 0, so an icon keeps its size beside long text. */
+svg {
+  flex-shrink: 0;
+}
+
 /* On a phone, a multiline TextInput grows with its text. */
 textarea {
   field-sizing: content;

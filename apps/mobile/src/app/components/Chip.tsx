@@ -8,17 +8,23 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 
-type Props = TappableProps & { label?: string; icon?: LucideIcon; on: boolean };
+type Props = TappableProps & { label?: string; icon?: LucideIcon; on: boolean; numberOfLines?: number };
 
 /** A checkbox unless given the role of a button. */
-export const Chip = ({ label, icon, on, role = 'checkbox', ...props }: Props): ReactNode => {
+export const Chip = ({ label, icon, on, numberOfLines, role = 'checkbox', ...props }: Props): ReactNode => {
   const styles = useStyles();
   const ink = on ? 'onAccent' : 'text';
   return (
     <Tappable role={role} aria-checked={role === 'button' ? undefined : on} {...props} style={styles.target}>
       <View style={[styles.chip, on && styles.on]}>
         {label !== undefined && (
-          <AppText kind="label" weight={on ? 'semibold' : 'medium'} color={ink} style={styles.label}>
+          <AppText
+            kind="label"
+            weight={on ? 'semibold' : 'medium'}
+            color={ink}
+            numberOfLines={numberOfLines}
+            style={styles.label}
+          >
             {label}
           </AppText>
         )}
@@ -29,7 +35,8 @@ export const Chip = ({ label, icon, on, role = 'checkbox', ...props }: Props): R
 };
 
 const useStyles = themedStyles((colors) => ({
-  target: { maxWidth: '100%', justifyContent: 'center' },
+  // The padding separates wrapped rows once large text makes a chip taller than its touch target.
+  target: { maxWidth: '100%', justifyContent: 'center', paddingVertical: 3 },
   chip: {
     minHeight: 34,
     flexDirection: 'row',

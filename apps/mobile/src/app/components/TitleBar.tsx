@@ -74,6 +74,6 @@ const useStyles = themedStyles((colors) => ({
   },
   trailing: { justifyContent: 'flex-end' },
   actions: { flexDirection: 'row', alignItems: 'center' },
-  middle: { flexShrink: 1 },
+  middle: { flexShrink: 1, marginHorizontal: 4 },
   title: { textAlign: 'center' },
 }));

@@ -18,11 +18,12 @@ export const ActiveFilters = (): ReactNode => {
   const boardName = useShownBoardName();
   if (boardName === undefined && !unreadOnly) return null;
 
-  const chip = (name: string, cleared: Partial<FeedFilter>): ReactNode => (
+  const renderChip = (name: string, cleared: Partial<FeedFilter>): ReactNode => (
     <Chip
       on
       role="button"
       label={name}
+      numberOfLines={1}
       aria-label={t('clearFilter', { name })}
       icon={X}
       onPress={() => feed.filter.setState(cleared)}
@@ -31,8 +32,8 @@ export const ActiveFilters = (): ReactNode => {
 
   return (
     <View style={styles.filters}>
-      {boardName !== undefined && chip(boardName, { boardId: null })}
-      {unreadOnly && chip(t('unreadOnly'), { unreadOnly: false })}
+      {boardName !== undefined && renderChip(boardName, { boardId: null })}
+      {unreadOnly && renderChip(t('unreadOnly'), { unreadOnly: false })}
     </View>
   );
 };

@@ -35,5 +35,5 @@ export const LeadDayChips = ({ chosen, onChange }: Props): ReactNode => {
 
 const styles = StyleSheet.create({
   group: { gap: 3, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 8 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 3 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });
