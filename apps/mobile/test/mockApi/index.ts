@@ -77,6 +77,13 @@ export const startMockApi = (apiUrl = MOCK_API_URL) => {
       server.use(
         createRoute(key, () => createErrorResponse(new ApiError(status, 'injected', `${key} was set to fail`))),
       ),
+    /** Keeps a route's requests pending until the returned function is called. */
+    pauseRoute: (key: RouteKey) => {
+      let resumeRoute!: () => void;
+      const resumed = new Promise<void>((resolve) => (resumeRoute = resolve));
+      server.use(createRoute(key, () => resumed));
+      return resumeRoute;
+    },
     restoreRoutes: () => server.resetHandlers(),
     stop: () => server.close(),
   };

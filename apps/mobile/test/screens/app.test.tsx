@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { mockApi, pressByRole, renderApp, renderSignedInApp } from './renderApp';
+import { mockApi, pressByRole, remountApp, renderApp, renderSignedInApp, services } from './renderApp';
 
 beforeEach(() => {
   mockApi.addBoard({ id: 'cse', name: '컴퓨터공학부', nameEn: 'Computer Science' });
@@ -22,6 +22,33 @@ test('a new student signs in, picks a board and sees its posts, newest first', a
   await pressByRole('button', 'Done');
 
   expect(await findTitles()).toEqual(['졸업 작품 전시 공지', '장학생 선발 공지']);
+});
+
+test('the feed shows as loading while the first subscription is pending', async () => {
+  const resumeRoute = mockApi.pauseRoute('PUT /subscriptions/{boardId}');
+  renderApp();
+  await pressByRole('button', 'Sign in with Naver');
+  await pressByRole('checkbox', /Computer Science/);
+  await services.session.store.getState().account.feed.refresh();
+
+  await pressByRole('button', 'Done');
+  await screen.findByRole('tab', { name: 'Feed' });
+
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  resumeRoute();
+  expect(await findTitles()).toHaveLength(2);
+});
+
+test('a new student returns to Feed when Android recreates the activity', async () => {
+  renderApp();
+  await pressByRole('button', 'Sign in with Naver');
+  await pressByRole('checkbox', /Computer Science/);
+  await pressByRole('button', 'Done');
+  await findTitles();
+
+  remountApp();
+
+  expect(await screen.findByRole('tab', { name: 'Feed', selected: true })).toBeOnTheScreen();
 });
 
 test('a credential that the API rejects shows the sign-in error', async () => {
@@ -68,6 +95,16 @@ test('a 401 returns to Sign-in and says why', async () => {
   mockApi.revokeSessions();
 
   expect(await screen.findByText('Your session ended. Sign in again')).toBeOnTheScreen();
+});
+
+test('a save that ends the session leaves no toast of that account on Sign-in', async () => {
+  mockApi.failRoute('PUT /saved/{id}', 401);
+  await renderSignedInApp(['math']);
+
+  await pressByRole('checkbox', 'Save');
+  await screen.findByText('Your session ended. Sign in again');
+
+  expect(services.toasts.store.getState().toast).toBeNull();
 });
 
 describe('account deletion', () => {

@@ -5,6 +5,7 @@ import { RefreshControl } from 'react-native';
 
 import { App } from '../../src/app/App';
 import { createServices, type Services } from '../../src/createServices';
+import { createTapRelay, type TapRelay } from '../../src/usecases/alerts/tapRelay';
 import { type MockApi, startMockApi } from '../mockApi';
 
 // React Native loads its modules lazily, so the first render also compiles them.
@@ -32,7 +33,7 @@ const createPorts = () => {
       permission: async () => 'granted',
       scheduledIds: async () => [],
       clear: async () => undefined,
-      onTap: () => jest.fn(),
+      onTap: alertTaps.onTap,
     },
     RefreshControl,
   };
@@ -40,12 +41,14 @@ const createPorts = () => {
 
 /** Empty at the start of each test. */
 export let mockApi: MockApi;
-let services: Services;
+export let alertTaps: TapRelay;
+export let services: Services;
 
 beforeEach(() => {
   // Responses and timers update the stores at any time, which act() cannot enclose.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   mockApi = startMockApi();
+  alertTaps = createTapRelay();
 });
 
 afterEach(async () => {
@@ -61,6 +64,12 @@ export const renderApp = () => {
   services = createServices(ports);
   render(<App services={services} />);
   return ports;
+};
+
+/** Keeps the services, as Android does when it recreates the activity. */
+export const remountApp = () => {
+  screen.unmount();
+  render(<App services={services} />);
 };
 
 export const pressByRole = async (role: string, name: string | RegExp) =>

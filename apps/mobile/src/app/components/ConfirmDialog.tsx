@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { radius, SIDE_MARGIN } from '../styles/metrics';
 import { themedStyles } from '../styles/theme';
 import { ActionButton } from './ActionButton';
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 
 type Props = {
@@ -27,16 +28,13 @@ export const ConfirmDialog = (props: Props): ReactNode => {
   const reducedMotion = useReducedMotion();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={open}
-      aria-label={title}
+    <AppModal
+      open={open}
+      label={title}
       animationType={reducedMotion ? 'none' : 'fade'}
       onRequestClose={() => busy || onCancel()}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.room}>
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.container}>
         <View style={styles.dialog}>
           <AppText role="heading" kind="title">
             {title}
@@ -62,13 +60,13 @@ export const ConfirmDialog = (props: Props): ReactNode => {
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </AppModal>
   );
 };
 
 const useStyles = themedStyles((colors) => ({
   scrim: { backgroundColor: colors.scrim },
-  room: {
+  container: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useWatches } from '../queries/useWatches';
+import { closeModals } from '../stores/modalQueue';
 import { useAccount } from '../stores/useAccount';
 import { useMissingPermission } from '../stores/useMissingPermission';
 
@@ -14,6 +15,8 @@ const useOpenOnTap = (): void => {
   useEffect(
     () =>
       alerts.onOpen((id) => {
+        // A native modal stays above any screen that is pushed.
+        closeModals();
         navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Feed' }));
         navigation.dispatch(StackActions.push('Detail', { id }));
       }),

@@ -14,6 +14,7 @@ import { NoticeScreen } from '../screens/NoticeScreen';
 import { OriginalScreen } from '../screens/OriginalScreen';
 import { PosterViewerScreen } from '../screens/PosterViewerScreen';
 import { AccountContext } from '../stores/useAccount';
+import { useServices } from '../stores/useServices';
 import { useColors, useScheme } from '../styles/theme';
 import { AlertHandling } from './AlertHandling';
 import type { StackRoutes } from './routes';
@@ -22,6 +23,7 @@ import { Tabs } from './Tabs';
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export const SignedInApp = ({ account, isNew }: { account: Account; isNew: boolean }): ReactNode => {
+  const { session } = useServices();
   const { background } = useColors();
   const dark = useScheme() === 'dark';
   const theme = useMemo<Theme>(
@@ -32,10 +34,16 @@ export const SignedInApp = ({ account, isNew }: { account: Account; isNew: boole
 
   useEffect(() => account.live.start(), [account]);
 
+  const handleReady = (): void => {
+    setCanNavigate(true);
+    // Android mounts the tree again when it recreates the activity, and that must not reopen Board picker.
+    session.store.setState({ isNew: false });
+  };
+
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={account.queryClient}>
-        <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onReady={() => setCanNavigate(true)}>
+        <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onReady={handleReady}>
           <Stack.Navigator initialRouteName={isNew ? 'BoardPicker' : 'Tabs'} screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="BoardPicker" component={BoardPickerScreen} />

@@ -3,6 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import type { BaseServices } from '../baseServices';
+import type { Toasts } from '../toasts';
 import { type AccountStorage, createAccountStorage } from './accountStorage';
 import { createLiveUpdates, type LiveUpdates } from './liveUpdates';
 
@@ -26,14 +27,14 @@ export const createAccountScope = (
   credentials: Credentials,
   onExpired: () => void,
 ): AccountScope => {
-  const send = createApiClient(base.connection.transport, credentials.token);
+  const sendRequest = createApiClient(base.connection.transport, credentials.token);
   const api: ApiClient = (key, ...request) =>
-    send(key, ...request).catch((error: unknown) => {
+    sendRequest(key, ...request).catch((error: unknown) => {
       if (error instanceof ApiError && error.status === 401) onExpired();
       throw error;
     });
 
-  // Hints and resyncs say when to ask again, and a failure shows at once with its own retry.
+  // Hints and resyncs trigger the refetches, and each screen offers its own retry after a failure.
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
@@ -41,16 +42,24 @@ export const createAccountScope = (
     },
   });
   const cleanUps: (() => unknown)[] = [];
+  let isClosed = false;
+
+  // A request can fail after the session has ended, and its toast must not reach Sign-in or the next account.
+  const showToast: Toasts['show'] = (toast) => {
+    if (!isClosed) base.toasts.show(toast);
+  };
 
   return {
     ...base,
     ...credentials,
     api,
     queryClient,
+    toasts: { ...base.toasts, show: showToast },
     storage: createAccountStorage(base.ports.storage, credentials.userId),
     live: createLiveUpdates(base, api, credentials.token),
     onClose: (cleanUp) => void cleanUps.push(cleanUp),
     close: async () => {
+      isClosed = true;
       await Promise.allSettled(cleanUps.map(async (cleanUp) => cleanUp()));
       queryClient.clear();
     },

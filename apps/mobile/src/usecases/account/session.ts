@@ -9,7 +9,7 @@ const VAULT_NAME = 'session';
 
 type SessionState = {
   account: Account | null;
-  /** The account was made by this sign-in. */
+  /** The account was created by this sign-in, and its first screen has not mounted yet. */
   isNew: boolean;
   /** The last session was ended by a 401, not by the student. */
   expired: boolean;

@@ -1,13 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { MOTION_MS, radius } from '../../styles/metrics';
 import { themedStyles } from '../../styles/theme';
+import { AppModal } from '../AppModal';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
 const DISMISS_DISTANCE = 80;
@@ -40,36 +33,30 @@ const SlidingPanel = ({ open, children, ...header }: Props): ReactNode => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const drop = useSharedValue(height);
+  const offsetY = useSharedValue(height);
 
-  useEffect(() => drop.set(withTiming(open ? 0 : height, { duration: MOTION_MS })), [open, height, drop]);
+  useEffect(() => offsetY.set(withTiming(open ? 0 : height, { duration: MOTION_MS })), [open, height, offsetY]);
 
-  const drag = usePanGesture({
+  const dragGesture = usePanGesture({
     activeOffsetY: 8,
-    onUpdate: ({ translationY }) => drop.set(Math.max(0, translationY)),
+    onUpdate: ({ translationY }) => offsetY.set(Math.max(0, translationY)),
     onDeactivate: ({ translationY }) => {
       if (translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
-      else drop.set(withTiming(0, { duration: MOTION_MS }));
+      else offsetY.set(withTiming(0, { duration: MOTION_MS }));
     },
   });
-  const fading = useAnimatedStyle(() => ({ opacity: 1 - drop.get() / height }));
-  const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offsetY.get() / height }));
+  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onClose()}
-    >
+    <AppModal open label={title} onRequestClose={onClose}>
       <GestureHandlerRootView>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fading]}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
           <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={() => onClose()} />
         </Animated.View>
-        <KeyboardAvoidingView behavior="padding" style={[styles.room, { paddingTop: insets.top + 32 }]}>
-          <Animated.View style={[styles.panel, sliding]} onAccessibilityEscape={() => onClose()}>
-            <GestureDetector gesture={drag}>
+        <View style={[styles.container, { paddingTop: insets.top + 32 }]}>
+          <Animated.View style={[styles.panel, panelStyle]} onAccessibilityEscape={() => onClose()}>
+            <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
                 <SheetHeader {...header} />
               </View>
@@ -82,15 +69,15 @@ const SlidingPanel = ({ open, children, ...header }: Props): ReactNode => {
               {children}
             </ScrollView>
           </Animated.View>
-        </KeyboardAvoidingView>
+        </View>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 };
 
 const useStyles = themedStyles((colors) => ({
   scrim: { backgroundColor: colors.scrim },
-  room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

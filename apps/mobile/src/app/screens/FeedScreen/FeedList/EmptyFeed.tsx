@@ -7,21 +7,24 @@ import { type FeedFilter, NO_FILTER } from '../../../../entities/feedFilter';
 import { SkeletonRows } from '../../../components/AnnouncementRow/SkeletonRows';
 import { LoadFailure } from '../../../components/LoadFailure';
 import { MascotMessage } from '../../../components/MascotMessage';
-import { useFollowedBoards } from '../../../queries/useBoards';
+import { useBoards } from '../../../queries/useBoards';
 import { useAccount } from '../../../stores/useAccount';
+import { useFollows } from '../../../stores/useFollows';
 import { useOnline } from '../../../stores/useOnline';
 import type { Paging } from './usePaging';
 
-/** Says why the feed has no rows to show, or that they are on their way. */
+/** The loading, error and empty states of a feed without rows. */
 export const EmptyFeed = ({ filter, paging }: { filter: FeedFilter; paging: Paging }): ReactNode => {
   const { t } = useTranslation(['feed', 'common']);
   const navigation = useNavigation();
   const { feed } = useAccount();
   const { copy, error } = useStore(feed.store);
-  const followed = useFollowedBoards().data ?? [];
+  const isFollowed = useFollows();
+  // Includes pending subscriptions, because Board picker's Done does not wait for the server.
+  const followedBoards = useBoards().data?.filter(isFollowed) ?? [];
   const online = useOnline();
 
-  if (!copy || followed.some(({ id }) => !copy.boardIds.includes(id))) {
+  if (!copy || followedBoards.some(({ id }) => !copy.boardIds.includes(id))) {
     return error ? <LoadFailure error={error} onRetry={feed.refresh} /> : <SkeletonRows />;
   }
 
