@@ -20,34 +20,41 @@ type Props = {
   bottomInset?: number;
 };
 
-const FREE_POSITION = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
-/** A list that the server pages, in each of its states. */
+/** A server-paginated list, with its loading, error and empty states. */
 export const PagedList = ({ result, subject, renderRow, empty, endText, bottomInset }: Props): ReactNode => {
-  const { data, error, hasNextPage, isFetching, isFetchNextPageError, isPlaceholderData, fetchNextPage, refetch } =
+  const { data, error, hasNextPage, isRefetching, isFetchNextPageError, isPlaceholderData, fetchNextPage, refetch } =
     result;
-  const list = useRef<FlashListRef<Announcement>>(null);
+  const listRef = useRef<FlashListRef<Announcement>>(null);
   const online = useOnline();
 
-  useScrollToTop(list);
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [subject]);
-  const resume = useEffectEvent(() => void (error && (isFetchNextPageError ? fetchNextPage() : refetch())));
-  useEffect(() => void (online && resume()), [online]);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [subject]);
+  const retryFailedRequest = useEffectEvent(() => void (error && (isFetchNextPageError ? fetchNextPage() : refetch())));
+  useEffect(() => void (online && retryFailedRequest()), [online]);
+
+  const loadNextPage = async (): Promise<void> => {
+    if (!hasNextPage || isPlaceholderData || error) return;
+    // FlashList reports the end only once, so a report during a refetch is deferred and not dropped.
+    if (isRefetching) await refetch({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
+  };
 
   if (!data) return error ? <LoadFailure error={error} onRetry={refetch} /> : <SkeletonRows />;
   if (data.length === 0) return isPlaceholderData ? <SkeletonRows /> : empty;
 
   return (
     <FlashList
-      ref={list}
+      ref={listRef}
       data={data}
       renderItem={({ item }) => renderRow(item)}
       keyExtractor={(item) => item.id}
-      maintainVisibleContentPosition={FREE_POSITION}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{ paddingBottom: bottomInset }}
-      onEndReached={() => void (hasNextPage && !isFetching && !error && fetchNextPage())}
+      onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={2}
       ListFooterComponent={
         <ListEnd hasMore={hasNextPage} failed={error !== null} endText={endText} onRetry={fetchNextPage} />

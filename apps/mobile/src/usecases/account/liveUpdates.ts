@@ -1,5 +1,5 @@
 import type { ApiClient, Hint } from '@kkachi/api';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import type { BaseServices } from '../baseServices';
 import { openEventStream } from './eventStream';
@@ -50,15 +50,31 @@ export const createLiveUpdates = ({ ports, connection }: BaseServices, api: ApiC
     onResync: (handler) => void resyncHandlers.push(handler),
     start: () => {
       let stopListening = listen('opened');
-      const listenAnew = (reason: ResyncReason): void => {
+      let isInBackground = AppState.currentState === 'background';
+
+      const restartListening = (reason: ResyncReason): void => {
         stopListening();
-        if (AppState.currentState !== 'background') stopListening = listen(reason);
+        stopListening = listen(reason);
       };
-      const appState = AppState.addEventListener('change', (state) => state !== 'inactive' && listenAnew('opened'));
-      const stopWatching = connection.store.subscribe(({ online }) => online && listenAnew('reconnected'));
+
+      // iOS also passes through `inactive` and back for a system prompt or Control Centre, which loses no hint.
+      const handleAppStateChange = (state: AppStateStatus): void => {
+        if (state === 'background') {
+          isInBackground = true;
+          stopListening();
+        } else if (state === 'active' && isInBackground) {
+          isInBackground = false;
+          restartListening('opened');
+        }
+      };
+
+      const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
+      const unsubscribeFromConnection = connection.store.subscribe(({ online }) => {
+        if (online && !isInBackground) restartListening('reconnected');
+      });
       return () => {
-        appState.remove();
-        stopWatching();
+        appStateSubscription.remove();
+        unsubscribeFromConnection();
         stopListening();
       };
     },

@@ -7,6 +7,8 @@ import type { Feed } from './feed';
 
 /** Starts the key of every paged list outside the feed, such as a search, so that edits and takedowns reach it. */
 export const PAGED_LIST = 'pagedList';
+/** Follows `PAGED_LIST` in the key of Closing soon. */
+export const DEADLINE_LIST = 'deadlines';
 export const ONE_ANNOUNCEMENT = 'announcement';
 
 type PagedList = InfiniteData<AnnouncementPage>;
@@ -40,7 +42,14 @@ const patchQueries = (queryClient: QueryClient, changes: Changes): void => {
 };
 
 export const keepQueriesCurrent = ({ queryClient, live }: AccountScope, feed: Feed): void => {
+  const invalidateLists = (...key: string[]): void =>
+    void queryClient.invalidateQueries({ queryKey: [PAGED_LIST, ...key] });
+
   feed.onChanges((changes) => patchQueries(queryClient, changes));
-  // A search of "My boards" finds other things once they are other boards.
-  live.onHint('boards', () => void queryClient.invalidateQueries({ queryKey: [PAGED_LIST] }));
+  // The "My boards" scope depends on the subscriptions.
+  live.onHint('boards', () => invalidateLists());
+  // The order of Closing soon depends on the student's own deadlines.
+  live.onHint('saved', () => invalidateLists(DEADLINE_LIST));
+  // A list stays mounted while the app is in the background, possibly for days.
+  live.onResync(() => invalidateLists());
 };

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DEADLINE_LIST } from '../../../usecases/feed/announcementQueries';
 import { AnnouncementRow } from '../../components/AnnouncementRow';
 import { MascotMessage } from '../../components/MascotMessage';
 import { OfflineBar } from '../../components/OfflineBar';
@@ -22,7 +23,7 @@ export const ClosingSoonScreen = ({ navigation }: ScreenProps<'ClosingSoon'>): R
   const insets = useSafeAreaInsets();
   const [scope, setScope] = useState<Scope>('subscribed');
   const [topics, setTopics] = useState<Topic[]>([]);
-  const result = usePagedAnnouncements(['deadlines', scope, topics, useToday()], (cursor) =>
+  const result = usePagedAnnouncements([DEADLINE_LIST, scope, topics, useToday()], (cursor) =>
     api('GET /deadlines', { query: { scope, topics, cursor } }),
   );
 
