@@ -11,7 +11,10 @@ export type Route = {
   reply?: z.ZodType;
 };
 
-export const instantSchema = z.iso.datetime({ offset: true });
+export const instantSchema = z.iso.datetime({
+  offset: true,
+  error: 'must be an ISO 8601 time with seconds and an offset, such as 2027-03-10T09:00:00+09:00',
+});
 
 /** Text that PostgreSQL can store unchanged. */
 export const textSchema = z

@@ -26,7 +26,7 @@ export const detail = {
     aboutService: '자세히',
     cannotOpen: '이 링크를 열 수 있는 앱이 없어요',
     share: '공유',
-    shareDeadline: '마감: {{when}}',
+    shareDeadline: '마감: {{deadline}}',
     shareFailed: '공유하지 못했어요',
     openOriginal: '원문 보기',
     original: {
@@ -65,7 +65,7 @@ export const detail = {
     aboutService: 'Learn more',
     cannotOpen: 'No app on this phone can open that',
     share: 'Share',
-    shareDeadline: 'Deadline: {{when}} (KST)',
+    shareDeadline: 'Deadline: {{deadline}}',
     shareFailed: 'This could not be shared',
     openOriginal: 'Open original',
     original: {

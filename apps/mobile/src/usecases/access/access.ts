@@ -1,13 +1,14 @@
 import type { Provider } from '@kkachi/api';
+import { withTimeout } from 'es-toolkit';
 
 import type { Account } from '../account/account';
 import type { Session } from '../account/session';
 import type { BaseServices } from '../baseServices';
 import { createRevoker } from './revocations';
 
-const MEMO_PATIENCE_MS = 3_000;
-// A provider's app that is left by the app switcher never answers.
-const PROVIDER_PATIENCE_MS = 60_000;
+const MEMO_FLUSH_TIMEOUT_MS = 3_000;
+// `authorize` never settles if the student leaves the provider's app through the app switcher.
+const AUTHORIZE_TIMEOUT_MS = 60_000;
 
 /** These unlink by token, and the server keeps none. */
 export const unlinksByFreshSignIn = (provider: Provider): boolean => provider === 'naver' || provider === 'apple';
@@ -15,19 +16,12 @@ export const unlinksByFreshSignIn = (provider: Provider): boolean => provider ==
 export type Access = {
   /** Does nothing when the student cancels, and rejects on any failure. */
   signIn: (provider: Provider, onAuthorized?: () => void) => Promise<void>;
-  /** Briefly tries to send queued memos, and answers whether signing out now could lose any. */
+  /** Tries to send queued memos until a timeout, and returns whether signing out now could lose any. */
   wouldLoseMemos: (account: Account) => Promise<boolean>;
   signOut: (account: Account) => Promise<void>;
   /** Rejects, leaving everything in place, unless the server has deleted the account. */
   deleteAccount: (account: Account) => Promise<void>;
 };
-
-/** `fallback` when the work fails or takes too long. */
-const within = <Result>(limitMs: number, work: Promise<Result>, fallback: Result): Promise<Result> =>
-  new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(fallback), limitMs);
-    void work.then(resolve, () => resolve(fallback)).finally(() => clearTimeout(timer));
-  });
 
 export const createAccess = (base: BaseServices, session: Session): Access => {
   const { signInProviders } = base.ports;
@@ -46,10 +40,9 @@ export const createAccess = (base: BaseServices, session: Session): Access => {
     },
 
     wouldLoseMemos: ({ memos }) =>
-      within(
-        MEMO_PATIENCE_MS,
-        memos.flush().then((unsent) => unsent > 0),
-        true,
+      withTimeout(memos.flush, MEMO_FLUSH_TIMEOUT_MS).then(
+        (unsentCount) => unsentCount > 0,
+        () => true,
       ),
 
     signOut: async ({ token, provider }) => {
@@ -60,11 +53,11 @@ export const createAccess = (base: BaseServices, session: Session): Access => {
 
     deleteAccount: async ({ api, provider, storage }) => {
       const credential = unlinksByFreshSignIn(provider)
-        ? await within(PROVIDER_PATIENCE_MS, signInProviders[provider].authorize(), null)
+        ? await withTimeout(signInProviders[provider].authorize, AUTHORIZE_TIMEOUT_MS).catch(() => null)
         : null;
       await api('DELETE /me', { body: { credential: credential ?? undefined } });
       await session.end();
-      // Another request's 401 can overtake the reply, and that would keep unsent memos for an account that is gone.
+      // Another request's 401 can arrive before this response, and would keep the deleted account's unsent memos.
       session.store.setState({ expired: false });
       await storage.wipe({ expired: false });
       void tellProvider(provider, 'unlink').then(() => tellProvider(provider, 'signOut'));

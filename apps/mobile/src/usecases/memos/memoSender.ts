@@ -1,4 +1,4 @@
-import { type AnnouncementId, ApiError } from '@kkachi/api';
+import { type AnnouncementId, isPermanentRefusal } from '@kkachi/api';
 import { normalizeMemoText } from '@kkachi/rules';
 
 import { findQueuedEdit, isTooLong, type MemoEdit } from '../../entities/memoState';
@@ -18,9 +18,6 @@ export type MemoSender = {
 };
 
 type Dependencies = { store: MemoStore; serverMemos: ServerMemos; onConflict: (conflict: MemoEdit) => void };
-
-/** Whether the server refused this one edit, so that the rest of the queue can still be sent. */
-const isRefusal = (error: unknown): boolean => error instanceof ApiError && [400, 404].includes(error.status);
 
 export const createMemoSender = (scope: AccountScope, { store, serverMemos, onConflict }: Dependencies): MemoSender => {
   let sendTimer: ReturnType<typeof setTimeout> | undefined;
@@ -63,7 +60,7 @@ export const createMemoSender = (scope: AccountScope, { store, serverMemos, onCo
       try {
         await sendEdit(id);
       } catch (error) {
-        if (isRefusal(error)) {
+        if (isPermanentRefusal(error)) {
           failedIds.push(id);
           continue;
         }
