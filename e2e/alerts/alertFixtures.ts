@@ -2,6 +2,7 @@ import { sendMorningIfDue } from '@kkachi/server/alerts/morning.ts';
 import type { Page } from '@playwright/test';
 
 import { expect, test as base } from '../support';
+import { waitForApiResponse } from '../support/requests';
 
 // A Wednesday.
 const START_TIME = '2027-03-10T08:30+09:00';
@@ -63,11 +64,7 @@ export const expectTray = (page: Page, expected: string[]) =>
 
 /** Resolves once the device is registered, and so has an outbox. */
 export const launchAndRegister = async (phone, student) => {
-  const registration = phone.page.waitForResponse(
-    (response) => response.url().endsWith('/device') && response.request().method() === 'PUT',
-  );
+  const registration = waitForApiResponse(phone.page, 'PUT', '/device');
   await phone.launch(student);
   await registration;
 };
-
-export const openSettings = (page: Page) => page.getByRole('tab', { name: /Settings|설정/ }).click();

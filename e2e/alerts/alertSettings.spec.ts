@@ -1,5 +1,6 @@
 import { expect, expectAccessible } from '../support';
-import { createDraft, expectTray, expectTriggerTitles, launchAndRegister, openSettings, test } from './alertFixtures';
+import { openSettings } from '../support/navigation';
+import { createDraft, expectTray, expectTriggerTitles, launchAndRegister, test } from './alertFixtures';
 
 const PERMISSION_REASON = 'Allow notifications to get';
 const CLOSES_NEXT_WEEK = createDraft('인턴 모집', '3. 19.(금)');

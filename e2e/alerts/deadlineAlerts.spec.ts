@@ -1,14 +1,7 @@
 import { expect } from '../support';
-import { getRow, goBack } from '../support/feedPage';
-import {
-  createDraft,
-  expectTray,
-  expectTriggerTitles,
-  getBanners,
-  launchAndRegister,
-  openSettings,
-  test,
-} from './alertFixtures';
+import { getRow } from '../support/feedPage';
+import { goBack, openSettings } from '../support/navigation';
+import { createDraft, expectTray, expectTriggerTitles, getBanners, launchAndRegister, test } from './alertFixtures';
 
 const TITLE = '근로장학생 <추가> 모집';
 const CLOSES_TOMORROW = createDraft(TITLE, '3. 11.(목) 17:00');

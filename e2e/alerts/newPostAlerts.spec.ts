@@ -1,7 +1,9 @@
 import { MAX_KEYWORDS } from '@kkachi/api';
 
 import { expect, expectAccessible } from '../support';
-import { getBanners, launchAndRegister, openSettings, test } from './alertFixtures';
+import { openSettings } from '../support/navigation';
+import { failRequests } from '../support/requests';
+import { getBanners, launchAndRegister, test } from './alertFixtures';
 
 const openNewPostAlerts = async (phone, student) => {
   await launchAndRegister(phone, student);
@@ -106,7 +108,7 @@ test('removing a keyword can be undone', async ({ page, phone, campus, addStuden
 test('a failed load offers a retry', async ({ page, phone, campus, addStudent, consoleWatch }) => {
   const board = await campus.addBoard();
   consoleWatch.allow(/500/);
-  await page.route('**/watches', (route) => route.fulfill({ status: 500 }));
+  await failRequests(page, '**/watches');
   await openNewPostAlerts(phone, await addStudent({ follows: [board] }));
   await expect(page.getByText('This could not be loaded')).toBeVisible();
 

@@ -1,5 +1,7 @@
 import { expect, expectAccessible, test } from '../support';
 import { expectTitles } from '../support/feedPage';
+import { openTab } from '../support/navigation';
+import { failRequests, pauseRequests } from '../support/requests';
 
 const getCheckbox = (page, name) => page.getByRole('checkbox', { name });
 
@@ -33,19 +35,14 @@ test('after rapid toggles the last tap wins per board, and a failed request roll
   const boardIds = [...'abcdefghij'];
   for (const id of boardIds) await campus.addBoard({ id, name: `Board ${id}` });
   const student = await addStudent();
-  let releaseRequests;
-  const requestsReleased = new Promise((resolve) => (releaseRequests = resolve));
-  await page.route(/subscriptions/, async (route) => {
-    await requestsReleased;
-    if (!route.request().url().endsWith('/e')) return route.continue();
-    return route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' }, json: {} });
-  });
+  await failRequests(page, '**/subscriptions/e');
+  const resumeRequests = await pauseRequests(page, /subscriptions/);
 
   await phone.launch(student);
   await page.getByRole('button', { name: 'Choose boards' }).click();
   for (const id of ['b', ...boardIds]) await getCheckbox(page, `Board ${id}`).click();
   await expect(getCheckbox(page, 'Board e')).toBeChecked();
-  releaseRequests();
+  resumeRequests();
 
   await expect(page.getByText('Your subscription to Board e could not be changed')).toBeVisible();
   await expect(getCheckbox(page, 'Board e')).not.toBeChecked();
@@ -83,12 +80,12 @@ test.describe('the board list', () => {
   });
 
   test('labels an inactive board', async ({ page }) => {
-    await page.getByRole('tab', { name: 'Extracurricular' }).click();
+    await openTab(page, 'Extracurricular');
     await expect(getCheckbox(page, 'Old Club')).toContainText('No longer updated');
   });
 
   test('searches every category, by abbreviation too', async ({ page }) => {
-    await page.getByRole('tab', { name: 'Extracurricular' }).click();
+    await openTab(page, 'Extracurricular');
     await page.getByRole('searchbox').fill('컴공');
     await expect(getCheckbox(page, /posts yet/)).toHaveText([/Computing/]);
   });
@@ -101,7 +98,7 @@ test.describe('the board list', () => {
   test('lists the selected boards together', async ({ page }) => {
     await getCheckbox(page, 'Computing').click();
     await getCheckbox(page, 'Scholarships').click();
-    await page.getByRole('tab', { name: 'Extracurricular' }).click();
+    await openTab(page, 'Extracurricular');
 
     await getCheckbox(page, 'Show only the 2 chosen').click();
     await expect(getCheckbox(page, /posts yet/)).toHaveText([/Computing/, /Scholarships/]);

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test } from '../support';
 import { expectTitles } from '../support/feedPage';
+import { openTab } from '../support/navigation';
 import { createDeadlinePost } from '../support/postDrafts';
 
 test.describe('Closing soon', () => {
@@ -24,7 +25,7 @@ test.describe('Closing soon', () => {
 
   test('widens one topic to all boards', async ({ page }) => {
     await page.getByRole('checkbox', { name: 'Scholarship' }).click();
-    await page.getByRole('tab', { name: 'All boards' }).click();
+    await openTab(page, 'All boards');
     await expectTitles(page, ['지역 장학금', '동문 장학금']);
   });
 

@@ -1,6 +1,6 @@
 import { expect, expectAccessible } from '../support';
+import { pauseRequests } from '../support/requests';
 import { test } from './fixtures';
-import { pauseRequests } from './pauseRequests';
 
 test('the original opens in the app with its host and progress, until it is closed', async ({ openDetail, page }) => {
   const post = await openDetail({ title: '원문 공지', body: '원문의 본문' });

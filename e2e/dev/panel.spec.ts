@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support';
 import { createDeadlinePost } from '../support/postDrafts';
+import { waitForApiResponse } from '../support/requests';
 
 test.use({ viewport: { width: 1280, height: 900 }, hasTouch: false });
 
@@ -104,9 +105,7 @@ test('the 09:00 job shows a banner in the frame', async ({ serverClock, campus, 
   const board = await campus.addBoard({ posts: [createDeadlinePost(1, '근로장학생 모집')] });
   const student = await addStudent({ follows: [board] });
   await student.api('PUT /saved/{id}', { params: { id: board.posts[0].id }, body: {} });
-  const deviceRegistered = page.waitForResponse(
-    (response) => response.url().endsWith('/device') && response.request().method() === 'PUT',
-  );
+  const deviceRegistered = waitForApiResponse(page, 'PUT', '/device');
   await phone.launch(student);
   await deviceRegistered;
 

@@ -1,5 +1,6 @@
 import { expect, test } from '../support';
 import { expectTitles, launchAndConnect, openBoardSheet } from '../support/feedPage';
+import { failRequests } from '../support/requests';
 
 test('an inactive board is labelled in the board sheet', async ({ page, phone, campus, addStudent }) => {
   await phone.launch(await addStudent({ follows: [await campus.addBoard({ name: 'Latin', active: false })] }));
@@ -34,9 +35,7 @@ test.describe('a board with no successful check for three hours', () => {
 test('a 500 offers a retry', async ({ page, phone, campus, addStudent, consoleWatch }) => {
   consoleWatch.allow(/status of 500/);
   const json = { error: { code: 'internal', message: 'raw server text' } };
-  await page.route(/announcements\?/, (route) =>
-    route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' }, json }),
-  );
+  await failRequests(page, /announcements\?/, { json });
   await phone.launch(await addStudent({ follows: [await campus.addBoard({ posts: [{ title: 'Lab tour' }] })] }));
   await expect(page.getByText('This could not be loaded')).toBeVisible();
   await expect(page.getByText('raw server text')).toBeHidden();

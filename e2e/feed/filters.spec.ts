@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test } from '../support';
-import { expectTitles, getRow, getUnreadDot, goBack, openBoardSheet } from '../support/feedPage';
+import { expectTitles, getRow, getUnreadDot, openBoardSheet } from '../support/feedPage';
+import { goBack } from '../support/navigation';
 
 const ALL_TITLES = ['성적 장학금 안내', '수강신청 일정', '승강기 점검', '동문 장학금 안내'];
 const UNREAD_TITLES = ALL_TITLES.slice(0, 3);

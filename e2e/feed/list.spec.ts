@@ -4,11 +4,11 @@ import {
   getFeedList,
   getRow,
   getTitles,
-  goBack,
   launchAndConnect,
   scrollFeed,
   scrollFeedTo,
 } from '../support/feedPage';
+import { goBack, openTab } from '../support/navigation';
 import { createNumberedPosts } from '../support/postDrafts';
 
 test('acceptance check 2: only the followed board shows, newest first', async ({ page, phone, campus, addStudent }) => {
@@ -73,7 +73,7 @@ test.describe('a scrolled feed', () => {
   });
 
   test('scrolls to the top when the Feed tab is tapped again', async ({ page }) => {
-    await page.getByRole('tab', { name: 'Feed' }).click();
+    await openTab(page, 'Feed');
     await expect.poll(() => getFeedList(page).evaluate((list) => list.scrollTop)).toBe(0);
   });
 });

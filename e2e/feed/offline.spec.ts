@@ -1,7 +1,8 @@
 import { updateAnnouncement } from '@kkachi/server/test/support/records.ts';
 
 import { expect, expectAccessible, test } from '../support';
-import { expectTitles, getRow, getUnreadDot, goBack, launchAndConnect, scrollFeedTo } from '../support/feedPage';
+import { expectTitles, getRow, getUnreadDot, launchAndConnect, scrollFeedTo } from '../support/feedPage';
+import { goBack } from '../support/navigation';
 import { createNumberedPosts } from '../support/postDrafts';
 
 const getOfflineBar = (page) => page.getByText('Offline', { exact: true }).filter({ visible: true });

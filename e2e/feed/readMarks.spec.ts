@@ -1,5 +1,6 @@
 import { expect, test } from '../support';
-import { getRow, getUnreadDot, goBack, launchAndConnect } from '../support/feedPage';
+import { getRow, getUnreadDot, launchAndConnect } from '../support/feedPage';
+import { goBack } from '../support/navigation';
 import { createDeadlinePost } from '../support/postDrafts';
 
 test('opening a post marks it read on a second phone', async ({ page, phone, addPhone, campus, addStudent }) => {

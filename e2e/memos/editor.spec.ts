@@ -1,5 +1,5 @@
 import { expect, expectAccessible } from '../support';
-import { goBack } from '../support/feedPage';
+import { goBack } from '../support/navigation';
 import { getMemoField, getMemoStatus, launchToDetail, test } from './memoPage';
 
 test('acceptance check 9: a memo written on one device shows on another', async ({

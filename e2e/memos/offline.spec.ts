@@ -1,6 +1,6 @@
 import { expect, expectAccessible } from '../support';
-import { openSettings, signInAs } from '../support/accountPages';
-import { goBack } from '../support/feedPage';
+import { signInAs } from '../support/accountPages';
+import { goBack, openSettings } from '../support/navigation';
 import { getMemoField, getMemoStatus, launchToDetail, openDetail, test, TITLE } from './memoPage';
 
 const OFFLINE_TEXT = '지하철에서 쓴 메모';

@@ -1,4 +1,5 @@
 import { expect } from '../support';
+import { openTab } from '../support/navigation';
 import { getMemoField, openDetail, test, TITLE } from './memoPage';
 
 test('an announcement with a memo opens offline when the feed does not hold it', async ({
@@ -15,8 +16,8 @@ test('an announcement with a memo opens offline when the feed does not hold it',
 
   await phone.setOffline(true);
   await page.reload();
-  await page.getByRole('tab', { name: 'Calendar' }).click();
-  await page.getByRole('tab', { name: 'Saved' }).click();
+  await openTab(page, 'Calendar');
+  await openTab(page, 'Saved');
   await openDetail(page);
   await expect(page.getByText('포털에서 신청하세요.')).toBeVisible();
   await expect(getMemoField(page)).toHaveValue('서류 챙기기');

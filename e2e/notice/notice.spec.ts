@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from '../support';
-import { goBack } from '../support/feedPage';
+import { goBack, openSettings } from '../support/navigation';
 
 const HEADINGS = [
   'Kkachi is not affiliated with the university',
@@ -34,7 +34,7 @@ test('Detail and Settings open the full notice, which is available offline with 
 
   await goBack(page);
   await goBack(page);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openSettings(page);
   await page.getByRole('button', { name: /unofficial/i }).click();
   await expect(page.getByRole('heading', { name: HEADINGS[0] })).toBeVisible();
 });

@@ -1,5 +1,5 @@
-import { pauseRequests } from '../detail/pauseRequests';
 import { expect, expectAccessible, plainPoster } from '../support';
+import { failRequests, pauseRequests } from '../support/requests';
 import { ORIGINAL_IMAGE_URL, test } from './fixtures';
 
 test('the thumbnail shows while the original loads', async ({ openPosters, viewer, page }) => {
@@ -20,7 +20,7 @@ test('the thumbnail shows while the original loads', async ({ openPosters, viewe
 test('a failed load offers a retry', async ({ openPosters, viewer, page, consoleWatch }) => {
   consoleWatch.allow(/503/);
   await page.clock.install();
-  await page.route(ORIGINAL_IMAGE_URL, (route) => route.fulfill({ status: 503 }));
+  await failRequests(page, ORIGINAL_IMAGE_URL, { status: 503 });
   await openPosters(await plainPoster());
   await expect(page.getByText('The poster could not be loaded')).toBeVisible();
   await expectAccessible(page);

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Download } from '@playwright/test';
 
 import { expect, expectAccessible, plainPoster } from '../support';
+import { CORS_HEADERS, failRequests } from '../support/requests';
 import { ORIGINAL_IMAGE_URL, test as base } from './fixtures';
 
 const test = base.extend<{ album: Download[] }>({
@@ -61,8 +62,6 @@ test('permission is asked only at the tap, and the poster in view is saved whole
 });
 
 test.describe('with photo access', () => {
-  const headers = { 'access-control-allow-origin': '*' };
-
   test.beforeEach(async ({ openPosters, viewer, phone, page }) => {
     await page.clock.install();
     await phone.setSystem({ photos: 'granted' });
@@ -86,12 +85,12 @@ test.describe('with photo access', () => {
     consoleWatch,
   }) => {
     consoleWatch.allow(/404/);
-    await page.route(ORIGINAL_IMAGE_URL, (route) => route.fulfill({ status: 404, headers }));
+    await failRequests(page, ORIGINAL_IMAGE_URL, { status: 404 });
     await viewer.saveButton.click();
     await expect(page.getByText('This poster has been removed from its site')).toBeVisible();
 
     await page.route(ORIGINAL_IMAGE_URL, (route) =>
-      route.fulfill({ contentType: 'image/png', body: '<html>Sign in</html>', headers }),
+      route.fulfill({ contentType: 'image/png', body: '<html>Sign in</html>', headers: CORS_HEADERS }),
     );
     await viewer.saveButton.click();
     await expect(page.getByText('The site sent a web page instead of the image')).toBeVisible();

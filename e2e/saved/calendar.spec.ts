@@ -1,18 +1,8 @@
 import { createTouchscreen } from '../poster/touchscreen';
 import { expectTitles } from '../support/feedPage';
-import {
-  expect,
-  expectAccessible,
-  failRequests,
-  getDay,
-  getDots,
-  getRowButton,
-  getRowStar,
-  openSavedList,
-  openTab,
-  pressButton,
-  test,
-} from './fixtures';
+import { openTab, pressButton } from '../support/navigation';
+import { failRequests } from '../support/requests';
+import { expect, expectAccessible, getDay, getDots, getRowButton, getRowStar, openSavedList, test } from './fixtures';
 
 const expectMonth = (page, name) => expect(page.getByRole('heading', { name })).toBeVisible();
 

@@ -1,16 +1,5 @@
-import { goBack } from '../support/feedPage';
-import {
-  expect,
-  expectAccessible,
-  getDay,
-  getDetailStar,
-  getDots,
-  getRowButton,
-  getRowStar,
-  openTab,
-  pressButton,
-  test,
-} from './fixtures';
+import { goBack, openTab, pressButton } from '../support/navigation';
+import { expect, expectAccessible, getDay, getDetailStar, getDots, getRowButton, getRowStar, test } from './fixtures';
 
 test.use({ timezoneId: 'America/Los_Angeles', colorScheme: 'dark' });
 

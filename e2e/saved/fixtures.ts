@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { test as base } from '../support';
+import { openTab } from '../support/navigation';
 
 export { expect, expectAccessible } from '../support';
 
@@ -41,15 +42,7 @@ export const getDay = (page: Page, date: string) => page.getByRole('radio', { na
 
 export const getDots = (page: Page, date: string) => getDay(page, date).getByTestId('deadline-dot');
 
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-
 export const openSavedList = async (page: Page) => {
   await openTab(page, 'Calendar');
   await openTab(page, 'Saved');
 };
-
-export const pressButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-
-/** Responds with a 500 until `page.unroute(url)`. */
-export const failRequests = (page: Page, url: string) =>
-  page.route(url, (route) => route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' }, json: {} }));

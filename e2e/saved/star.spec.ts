@@ -1,19 +1,9 @@
 import { updateAnnouncement } from '@kkachi/server/test/support/records.ts';
 
-import { pauseRequests } from '../detail/pauseRequests';
-import { expectTitles, goBack } from '../support/feedPage';
-import {
-  expect,
-  failRequests,
-  getDetailStar,
-  getRowButton,
-  getRowStar,
-  NOW,
-  openSavedList,
-  openTab,
-  pressButton,
-  test,
-} from './fixtures';
+import { expectTitles } from '../support/feedPage';
+import { goBack, openTab, pressButton } from '../support/navigation';
+import { failRequests, pauseRequests } from '../support/requests';
+import { expect, getDetailStar, getRowButton, getRowStar, NOW, openSavedList, test } from './fixtures';
 
 test('the star shows on every screen before the server has responded', async ({ page, phone, student, posts }) => {
   await pauseRequests(page, '**/saved/*');

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test } from '../support';
-import { expectTitles, goBack } from '../support/feedPage';
+import { expectTitles } from '../support/feedPage';
+import { goBack, openTab } from '../support/navigation';
 
 const enterQuery = (page, query) => page.getByRole('searchbox').fill(query);
 
@@ -18,7 +19,7 @@ test.beforeEach(async ({ page, phone, campus, addStudent }) => {
   });
   await campus.addBoard({ posts: [{ title: '펭귄 탐사대 모집' }] });
   await phone.launch(await addStudent({ follows: [followedBoard] }));
-  await page.getByRole('tab', { name: 'Search' }).click();
+  await openTab(page, 'Search');
 });
 
 test('acceptance check 8: a term on an unfollowed board is found under All', async ({ page }) => {
@@ -92,7 +93,7 @@ test('a recent search persists across a restart', async ({ page }) => {
   await openResult(page, 'toeic');
   await page.reload();
 
-  await page.getByRole('tab', { name: 'Search' }).click();
+  await openTab(page, 'Search');
   await page.getByRole('button', { name: 'toeic', exact: true }).click();
   await expectTitles(page, ['어학 특강']);
 });

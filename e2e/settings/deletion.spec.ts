@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test';
 
+import { getMemoField } from '../memos/memoPage';
 import { expect, expectAccessible, test } from '../support';
-import { chooseLogin, getProviderButton, openSettings, signInAs } from '../support/accountPages';
-import { getRow, goBack } from '../support/feedPage';
+import { chooseLogin, getProviderButton, signInAs } from '../support/accountPages';
+import { getRow } from '../support/feedPage';
+import { goBack, openSettings } from '../support/navigation';
 
 // Any request that follows the deletion is rejected.
 test.beforeEach(({ consoleWatch }) => consoleWatch.allow(/401/));
 
-const getMemoField = (page: Page) => page.getByRole('textbox', { name: /memo/i });
 const openDeletionDialog = (page: Page) => page.getByRole('button', { name: 'Delete account' }).click();
 const confirmDeletion = (page: Page) => page.getByRole('button', { name: 'Delete', exact: true }).click();
 

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from '../support';
-import { openSettings } from '../support/accountPages';
+import { goBack, openSettings } from '../support/navigation';
 
 const DARK_THEME_TEXT_COLOR = 'rgb(242, 244, 245)';
 
@@ -31,7 +31,7 @@ test('the theme and the language change at once and last through a restart', asy
   await expect(title).toHaveCSS('color', DARK_THEME_TEXT_COLOR);
 
   await page.reload();
-  await page.getByRole('tab', { name: '설정' }).click();
+  await openSettings(page);
   await expect(title).toHaveCSS('color', DARK_THEME_TEXT_COLOR);
   await expectAccessible(page);
 });
@@ -42,7 +42,7 @@ test('the notice and each licence open, offline too', async ({ page, phone, addS
   await openSettings(page);
   await page.getByRole('button', { name: 'Unofficial-service notice' }).click();
   await expect(page.getByText('not affiliated with the university')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
 
   await page.getByRole('button', { name: 'Open-source licences' }).click();
   await expectAccessible(page);

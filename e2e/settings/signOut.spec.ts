@@ -1,6 +1,8 @@
+import { getMemoField } from '../memos/memoPage';
 import { expect, test } from '../support';
-import { getProviderButton, openSettings, signInAs } from '../support/accountPages';
-import { getRow, goBack } from '../support/feedPage';
+import { getProviderButton, signInAs } from '../support/accountPages';
+import { getRow } from '../support/feedPage';
+import { goBack, openSettings } from '../support/navigation';
 
 test('signing out revokes the token and the device, and the next account sees nothing of the first', async ({
   page,
@@ -53,7 +55,7 @@ test('signing out with an unsent memo asks first', async ({ page, phone, campus,
   await phone.launch(await addStudent({ follows: [board] }));
   await getRow(page, '장학생 선발').click();
   await phone.setOffline(true);
-  await page.getByRole('textbox', { name: /memo/i }).fill('추천서 받기');
+  await getMemoField(page).fill('추천서 받기');
   await goBack(page);
 
   await openSettings(page);

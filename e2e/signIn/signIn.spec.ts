@@ -1,7 +1,8 @@
 import { PROVIDERS } from '@kkachi/api';
 
 import { expect, expectAccessible, test } from '../support';
-import { chooseLogin, getProviderButton, openSettings, signInAs } from '../support/accountPages';
+import { chooseLogin, getProviderButton, signInAs } from '../support/accountPages';
+import { openSettings } from '../support/navigation';
 
 test('a returning student lands on the feed through each provider, and stays signed in', async ({
   page,

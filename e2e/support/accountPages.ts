@@ -11,5 +11,3 @@ export const signInAs = async (page: Page, name: string, provider?: string) => {
   await page.getByRole('textbox', { name: 'Any other name' }).fill(name);
   await chooseLogin(page, 'Continue');
 };
-
-export const openSettings = (page: Page) => page.getByRole('tab', { name: 'Settings' }).click();

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { waitForApiResponse } from './requests';
+
 export const getRow = (page: Page, title: string | RegExp) =>
   page.getByTestId('announcement-row').filter({ hasText: title, visible: true });
 
@@ -41,13 +43,9 @@ export const scrollFeedTo = (page: Page, text: string) =>
 
 export const openBoardSheet = (page: Page) => page.getByRole('button', { name: /choose which boards/ }).click();
 
-export const goBack = (page: Page) => page.getByRole('button', { name: 'Back', exact: true }).click();
-
 /** Resolves once the event stream is connected, so that the next published post arrives as a hint. */
 export const launchAndConnect = async (phone, student) => {
-  const connected = phone.page.waitForResponse(
-    (response) => response.url().endsWith('/events') && response.request().method() === 'GET',
-  );
+  const connected = waitForApiResponse(phone.page, 'GET', '/events');
   await phone.launch(student);
   await connected;
   await expect(getFeedList(phone.page)).toBeVisible();

@@ -2,6 +2,7 @@ import { setMinVersions } from '@kkachi/server/config/minVersions.ts';
 import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, test } from '../support';
+import { openSettings } from '../support/navigation';
 
 const getUpdateHeading = (page: Page) => page.getByRole('heading', { name: 'Update required' });
 const getFeedTab = (page: Page) => page.getByRole('tab', { name: 'Feed' });
@@ -51,7 +52,7 @@ test('an unreachable server locks nobody out, even after an earlier block', asyn
 
   await phone.setApiReachable(false);
   await page.reload();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openSettings(page);
   await expect(page.getByRole('button', { name: 'Delete account' })).toBeDisabled();
 
   await phone.setApiReachable(true);
