@@ -7,7 +7,7 @@ import { startTestServer } from '@kkachi/server/test/support/testServer.ts';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
-import { feedOnDevice } from './feedOnDevice';
+import { createFeedDevice } from './createFeedDevice';
 
 const DAY = 86_400_000;
 const pollValue = (read) => expect.poll(read, { timeout: 30_000 });
@@ -24,7 +24,7 @@ const postMany = async (boardId, count, fieldsOf = (_index) => ({})) => {
 };
 const follow = (student, boardId) => student.api('PUT /subscriptions/{boardId}', { params: { boardId } });
 const start = (student, disk?) => {
-  const device = feedOnDevice(student, disk);
+  const device = createFeedDevice(student, disk);
   onTestFinished(device.quit);
   return device;
 };

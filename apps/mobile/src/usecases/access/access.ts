@@ -58,7 +58,7 @@ export const createAccess = (base: BaseServices, session: Session): Access => {
       await api('DELETE /me', { body: { credential: credential ?? undefined } });
       await session.end();
       // Another request's 401 can arrive before this response, and would keep the deleted account's unsent memos.
-      session.store.setState({ expired: false });
+      session.store.setState({ expired: false, deleted: true });
       await storage.wipe({ expired: false });
       void tellProvider(provider, 'unlink').then(() => tellProvider(provider, 'signOut'));
     },

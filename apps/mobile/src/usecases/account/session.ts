@@ -13,6 +13,8 @@ type SessionState = {
   isNew: boolean;
   /** The last session was ended by a 401, not by the student. */
   expired: boolean;
+  /** The last session ended because this device deleted the account. */
+  deleted: boolean;
 };
 
 export type Session = {
@@ -25,7 +27,7 @@ export type Session = {
 
 export const createSession = (base: BaseServices): Session => {
   const { vault } = base.ports;
-  const store = createStore<SessionState>(() => ({ account: null, isNew: false, expired: false }));
+  const store = createStore<SessionState>(() => ({ account: null, isNew: false, expired: false, deleted: false }));
   let ending: Promise<unknown> = Promise.resolve();
 
   const end: Session['end'] = async ({ expired } = { expired: false }) => {
@@ -41,16 +43,16 @@ export const createSession = (base: BaseServices): Session => {
     await ending;
   };
 
-  const open = (credentials: Credentials, isNew: boolean): void => {
+  const openAccount = (credentials: Credentials, isNew: boolean): void => {
     // A late 401 for an earlier session must not end this one.
     const onExpired = (): void => void (store.getState().account === account && end({ expired: true }));
     const account = createAccount(createAccountScope(base, credentials, onExpired));
-    store.setState({ account, isNew, expired: false });
+    store.setState({ account, isNew, expired: false, deleted: false });
   };
 
   const restore = async (): Promise<void> => {
     const credentials = decodeStored(credentialsSchema, await vault.read(VAULT_NAME).catch(() => null));
-    if (credentials) open(credentials, false);
+    if (credentials) openAccount(credentials, false);
   };
 
   return {
@@ -60,7 +62,7 @@ export const createSession = (base: BaseServices): Session => {
     begin: async (credentials, { isNew }) => {
       await end();
       await vault.write(VAULT_NAME, encodeStored(credentials));
-      open(credentials, isNew);
+      openAccount(credentials, isNew);
     },
   };
 };

@@ -50,7 +50,7 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  action: { minWidth: 92, justifyContent: 'center' },
+  action: { minWidth: 76, justifyContent: 'center' },
   leading: { paddingLeft: SIDE_MARGIN },
   trailing: { alignItems: 'flex-end', paddingRight: SIDE_MARGIN },
   title: { flex: 1, minWidth: 0, marginHorizontal: 4, textAlign: 'center' },

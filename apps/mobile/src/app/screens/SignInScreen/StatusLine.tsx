@@ -7,18 +7,18 @@ import { AppText } from '../../components/AppText';
 import { useServices } from '../../stores/useServices';
 import { textKinds } from '../../styles/metrics';
 
-/** Says why the student is on this screen. Its room is kept, so that nothing moves when it speaks. */
+/** A sign-in error, or why the last session ended. Its height is reserved, so that a message shifts no layout. */
 export const StatusLine = ({ failed }: { failed: boolean }): ReactNode => {
-  const { t } = useTranslation('signIn');
-  const expired = useStore(useServices().session.store, (state) => state.expired);
-  const message = failed ? t('failed') : expired && t('expired');
+  const { t } = useTranslation(['signIn', 'settings']);
+  const { expired, deleted } = useStore(useServices().session.store);
+  const message = (failed && t('failed')) || (expired && t('expired')) || (deleted && t('settings:deletion.done'));
 
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
   return (
-    <View style={styles.room}>
+    <View style={styles.container}>
       {message && (
         <AppText
           role="alert"
@@ -35,6 +35,6 @@ export const StatusLine = ({ failed }: { failed: boolean }): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  room: { minHeight: textKinds.label.lineHeight + 4 },
+  container: { minHeight: textKinds.label.lineHeight + 4 },
   line: { textAlign: 'center' },
 });

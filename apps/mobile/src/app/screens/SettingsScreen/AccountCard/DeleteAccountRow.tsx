@@ -19,7 +19,6 @@ export const DeleteAccountRow = ({ disabled }: { disabled: boolean }): ReactNode
     setStep('deleting');
     try {
       await access.deleteAccount(account);
-      toasts.show({ message: t('deletion.done') });
     } catch {
       setStep('idle');
       // A 401 ends the session and unmounts this row, so a retry could not reopen the dialog.

@@ -4,20 +4,14 @@ import { createFeed } from '@kkachi/mobile/usecases/feed/feed.ts';
 import { createReads } from '@kkachi/mobile/usecases/feed/reads.ts';
 import { QueryClient } from '@tanstack/react-query';
 
-/** The app's own feed services with no screens, on a network that the test can cut. `disk` outlives a restart. */
-export const feedOnDevice = (student, disk = new Map<string, string>()) => {
+import { createMemoryStorage } from '../memoryStorage';
+
+/** The app's feed services without screens. `network.up` simulates an outage, and `disk` persists across restarts. */
+export const createFeedDevice = (student, disk = new Map<string, string>()) => {
   const handlers = { resync: [], hint: [], close: [] };
   const requests = [];
   const network = { up: true };
-  const storage = createAccountStorage(
-    {
-      getAllKeys: async () => [...disk.keys()],
-      getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, disk.get(key) ?? null])),
-      setMany: async (entries) => Object.entries(entries).forEach(([key, value]) => disk.set(key, value)),
-      removeMany: async (keys) => keys.forEach((key) => disk.delete(key)),
-    },
-    student.id,
-  );
+  const storage = createAccountStorage(createMemoryStorage(disk), student.id);
   const scope = {
     storage,
     queryClient: new QueryClient({ defaultOptions: { queries: { retry: false } } }),
