@@ -1,5 +1,7 @@
+import { once } from 'node:events';
+
 import { sql } from 'drizzle-orm';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { requestRun } from '../../src/jobs/queue';
 import { startWorker } from '../../src/jobs/startWorker';
@@ -44,4 +46,29 @@ test('a failed job’s record holds none of its query’s values', async () => {
   await waitUntil(async () =>
     expect(await queuedJobs()).toMatchObject([{ last_error: 'relation "nowhere" does not exist' }]),
   );
+});
+
+test("a lane restarts when one job's completion is not recorded and later ones are", async () => {
+  const slowJobCount = 3;
+  let restoreDatabase;
+  const outageTask = vi
+    .fn()
+    .mockImplementationOnce(async () => void (restoreDatabase = await server.database.goDown()));
+  // These outlast the outage, and then each finishes after the previous one has left the queue.
+  const slowTask = vi.fn(async (_payload, { abortSignal }) => {
+    const index = slowTask.mock.calls.length - 1;
+    await once(abortSignal, 'abort');
+    if (index === 0) await restoreDatabase();
+    await waitUntil(async () => expect(await queuedJobs()).toHaveLength(1 + slowJobCount - index));
+  });
+  const lane = { tasks: { slowTask, outageTask }, concurrency: slowJobCount + 1 };
+  worker = await startWorker(server.context, [async () => [lane]]);
+
+  for (let callCount = 1; callCount <= slowJobCount; callCount++) {
+    await requestRun(server.db, 'slowTask');
+    await waitUntil(() => expect(slowTask).toHaveBeenCalledTimes(callCount));
+  }
+  await requestRun(server.db, 'outageTask');
+
+  await waitUntil(() => expect(outageTask).toHaveBeenCalledTimes(2));
 });
