@@ -36,6 +36,16 @@ test('a scrolled list does not move when a post arrives', async ({ page, phone, 
   expect(await getRow(page, 'Post 12.').boundingBox()).toEqual(expectedBox);
 });
 
+test('the pill scrolls a scrolled list up to the newest post', async ({ page, phone, campus, addStudent }) => {
+  const board = await campus.addBoard({ posts: createNumberedPosts(15).map((post) => ({ ...post, daysAgo: 3 })) });
+  await launchAndConnect(phone, await addStudent({ follows: [board] }));
+  await scrollFeedTo(page, 'Post 14.');
+
+  await board.publishAll([{ title: 'New C' }, { title: 'A title of several lines. '.repeat(4) }, { title: 'New A' }]);
+  await page.getByRole('button', { name: '3 new' }).click();
+  await expect(getRow(page, 'New C')).toBeInViewport({ ratio: 1 });
+});
+
 test('a post dated yesterday but collected now is new, and the pill scrolls to it', async ({
   page,
   phone,

@@ -32,8 +32,8 @@ export const useRevealNewPosts = (
   const goTo = useEffectEvent((ids: string[]) => {
     // One entry higher, so that the stuck heading does not cover the post.
     const index = entries.findIndex((entry) => !isHeading(entry) && ids.includes(entry.id)) - 1;
-    if (index > 0) void list.current?.scrollToIndex({ index, animated });
-    else list.current?.scrollToTop({ animated });
+    // Unlike `scrollToTop`, this pauses FlashList's offset correction, which would interrupt the scroll.
+    void list.current?.scrollToIndex({ index: Math.max(index, 0), animated });
   });
   useEffect(() => revealedIds && goTo(revealedIds), [revealedIds]);
 
