@@ -9,7 +9,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { withCollector } from '../../src/collector/collector';
 import { DAY, MINUTE } from '../../src/collector/durations';
 import { publicFetchPolicy } from '../../src/collector/fetcher/fetchPolicy';
-import { eventually, post, setUp, startSite } from './support/harness';
+import { waitUntil } from '../support/waitUntil';
+import { post, setUp, startSite } from './support/harness';
 
 /** Each call is a worker of its own, sharing only the database. */
 const get = ({ context }, url: string, request = {}) =>
@@ -122,7 +123,7 @@ test('a list check goes ahead of waiting backfill', async () => {
   await withCollector(t.context, async ({ fetcher, stop }) => {
     const ask = (path, urgency) => fetcher.get(t.site.origin() + path, { kind: 'page', urgency });
     const backfill = Promise.allSettled(range(30).map(() => ask('/old', 'backlog')));
-    await eventually(() => expect(t.site.count(/old/)).toBeGreaterThan(0));
+    await waitUntil(() => expect(t.site.count(/old/)).toBeGreaterThan(0));
 
     await ask('/list', 'list');
     expect(t.site.count(/old/)).toBeLessThan(15);

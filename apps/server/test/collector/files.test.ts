@@ -5,7 +5,8 @@ import { MINUTE } from '../../src/collector/durations';
 import { setHidden } from '../../src/collector/operating/takedowns';
 import { images } from '../../src/db/schema/images';
 import { updateAnnouncement } from '../support/records';
-import { eventually, post, setUp } from './support/harness';
+import { waitUntil } from '../support/waitUntil';
+import { post, setUp } from './support/harness';
 
 const png = (width: number, height: number) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' } })
@@ -65,7 +66,7 @@ test("a new post's text does not wait for an image that hangs", async () => {
   const asked = new Promise((resolve) => t.site.misbehave(/slow/, resolve));
   const checking = t.check();
 
-  await eventually(async () => expect(await t.row(1)).toMatchObject({ body: '포스터 참고', posters: [] }));
+  await waitUntil(async () => expect(await t.row(1)).toMatchObject({ body: '포스터 참고', posters: [] }));
   await asked.then(sendPng(600, 800));
   await checking;
   expect(await t.row(1)).toMatchObject({ edited: false, posters: [{ width: 600 }] });

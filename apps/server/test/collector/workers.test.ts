@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 import { MINUTE } from '../../src/collector/durations';
 import { announcements } from '../../src/db/schema/announcements';
 import { queryAsAdmin } from '../support/databases';
-import { eventually, post, posts, setUp, startSite } from './support/harness';
+import { waitUntil } from '../support/waitUntil';
+import { post, posts, setUp, startSite } from './support/harness';
 
 const filled = async ({ db }) =>
   (await db.select({ pending: announcements.bodyPending }).from(announcements)).filter((row) => !row.pending).length;
@@ -14,7 +15,7 @@ test('two workers share a first collection and fetch no page twice', async () =>
   await t.startWorker();
   await t.startWorker();
 
-  await eventually(async () => expect(await filled(t)).toBe(136));
+  await waitUntil(async () => expect(await filled(t)).toBe(136));
   expect(t.site.count(/artclView/)).toBe(136);
   expect(t.site.count(/artclList.*page=1/)).toBe(8);
 });
@@ -22,13 +23,13 @@ test('two workers share a first collection and fetch no page twice', async () =>
 test("a running worker finds a new post in its board's next slot", async () => {
   const t = await setUp({ 1: [post(1, 1)] });
   await t.startWorker();
-  await eventually(async () => expect(await filled(t)).toBe(1));
+  await waitUntil(async () => expect(await filled(t)).toBe(1));
   await t.check();
 
   t.site.boards[1].unshift(post(2));
   t.advance(4 * MINUTE);
 
-  await eventually(async () =>
+  await waitUntil(async () =>
     expect(await t.row(2)).toMatchObject({ body: '2번 글의 본문입니다.', backfilled: false }),
   );
 });
@@ -44,19 +45,19 @@ test.each([
   await t.writeCatalogue([...range(2, 42).map((board) => hanging.entry(board, hostOf(board))), t.site.entry(1)]);
   await t.startWorker();
 
-  await eventually(async () => expect(await filled(t)).toBe(3));
+  await waitUntil(async () => expect(await filled(t)).toBe(3));
 });
 
 test('a worker whose database connections are cut finishes the collection unaided', async () => {
   const t = await setUp({ 1: posts(1, 20), 2: posts(1, 20) });
   await t.startWorker();
-  await eventually(async () => expect(await filled(t)).toBeGreaterThan(0));
+  await waitUntil(async () => expect(await filled(t)).toBeGreaterThan(0));
 
   const database = new URL(t.context.settings.DATABASE_URL).pathname.slice(1);
   await queryAsAdmin('select pg_terminate_backend(pid) from pg_stat_activity where datname = $1', [database]);
   t.site.boards[1].unshift(post(99));
 
-  await eventually(async () => {
+  await waitUntil(async () => {
     t.advance(MINUTE / 4);
     expect(await filled(t)).toBe(41);
   });

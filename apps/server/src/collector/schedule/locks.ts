@@ -4,6 +4,7 @@ import { Mutex } from 'es-toolkit';
 import pg from 'pg';
 
 import type { Context } from '../../context';
+import { applySessionSettings, getClientConfig } from '../../db/connection';
 
 type Lock = { name: string; release: () => Promise<void> };
 
@@ -22,47 +23,42 @@ const RETRY_MS = 50;
  * a killed worker's boards and posts are free at once. A lost connection can at worst repeat a request.
  */
 export const createLocks = ({ settings, logger }: Context): Locks => {
-  const held = new Set<string>();
-  const turns = new Mutex();
+  const heldNames = new Set<string>();
+  const mutex = new Mutex();
   let session: pg.Client | undefined;
   let closed = false;
 
-  const inTurn = async <Result>(step: () => Promise<Result>): Promise<Result> => {
-    await turns.acquire();
-    return step().finally(() => turns.release());
+  const runExclusive = async <Result>(operation: () => Promise<Result>): Promise<Result> => {
+    await mutex.acquire();
+    return operation().finally(() => mutex.release());
   };
 
   const connect = async (): Promise<pg.Client> => {
-    const client = new pg.Client({
-      connectionString: settings.DATABASE_URL,
-      connectionTimeoutMillis: 10_000,
-      keepAlive: true,
-      // So that the locks of a machine that vanished are freed within a minute.
-      options: '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3',
-    });
+    const client = new pg.Client(getClientConfig(settings.DATABASE_URL));
     client.on('error', (error) => {
       logger.warn({ reason: error.message }, "lost the collector's locks");
       if (session === client) session = undefined;
       void client.end();
     });
     await client.connect();
+    await applySessionSettings(client);
     return client;
   };
 
   const takeFirst: Locks['takeFirst'] = (names) =>
-    inTurn(async () => {
+    runExclusive(async () => {
       if (closed) throw new Error('The collector has stopped');
       const client = (session ??= await connect());
       const { rows } = await client.query<{ name: string }>(
         'select name from unnest($1::text[]) name where pg_try_advisory_lock(hashtextextended(name, 0)) limit 1',
-        [names.filter((name) => !held.has(name))],
+        [names.filter((name) => !heldNames.has(name))],
       );
       const name = rows[0]?.name;
       if (name === undefined) return null;
-      held.add(name);
+      heldNames.add(name);
       const release = (): Promise<void> =>
-        inTurn(async () => {
-          held.delete(name);
+        runExclusive(async () => {
+          heldNames.delete(name);
           if (session === client) await client.query('select pg_advisory_unlock(hashtextextended($1, 0))', [name]);
         });
       return { name, release };
@@ -78,7 +74,7 @@ export const createLocks = ({ settings, logger }: Context): Locks => {
       }
     },
     close: () =>
-      inTurn(async () => {
+      runExclusive(async () => {
         closed = true;
         await session?.end();
         session = undefined;

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { addDays } from '@kkachi/rules';
 import { desc, eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { stringify } from 'yaml';
 
 import { checkBoardNow, readPostNow } from '../../../src/collector/collectNow';
@@ -36,8 +36,6 @@ export const post = (id: number, daysAgo = 0, fields: Partial<SitePost> = {}): S
 /** Ids count up down the list, so that an order by id is wrong. */
 export const posts = (firstId: number, count: number, daysAgo: (index: number) => number = () => 0) =>
   range(count).map((index) => post(firstId + index, daysAgo(index)));
-
-export const eventually = (assertion: () => unknown) => vi.waitFor(assertion, { timeout: 45_000, interval: 50 });
 
 export const startSite = async () => {
   const site = await startLocalSite();

@@ -1,10 +1,9 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { join } from 'node:path';
 
 import type { FetchPolicy } from '../../../src/collector/fetcher/fetchPolicy';
 import type { Environment } from '../../../src/settings';
 import { bundleEntryPoint, getBundlePath } from '../../support/bundleEntryPoint';
+import { forkProcess } from '../../support/forkProcess';
 
 export type WorkerOptions = {
   environment: Environment;
@@ -20,20 +19,14 @@ export const bundleWorker = () => Promise.all([ENTRY_POINT, OCR_ENTRY_POINT].map
 
 /** The process loads its modules immediately, and takes no job until `start` is called. */
 export const spawnWorker = () => {
-  const child = fork(getBundlePath(ENTRY_POINT), { execArgv: [] });
-  const exited = once(child, 'exit');
-  const sendRequest = async (message: object) => {
+  const { child, receiveMessage, stop } = forkProcess(getBundlePath(ENTRY_POINT), [], { execArgv: [] });
+  const sendRequest = (message: object) => {
     child.send(message);
-    const failure = exited.then(([code]) => Promise.reject(new Error(`The worker process exited with code ${code}`)));
-    const [reply] = await Promise.race([once(child, 'message'), failure]);
-    return reply;
+    return receiveMessage();
   };
   return {
     start: (options: WorkerOptions) => sendRequest(options),
     getPeakMegabytes: async () => ((await sendRequest({})) * 1024) / 1e6,
-    kill: () => {
-      child.kill('SIGKILL');
-      return exited;
-    },
+    kill: () => stop('SIGKILL'),
   };
 };
