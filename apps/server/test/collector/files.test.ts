@@ -107,3 +107,17 @@ test("a takedown deletes our copies of the post's images, unless another post sh
   await t.workDue();
   expect(await t.row(1)).toMatchObject({ hidden: false, edited: false, posters: [{ width: 600 }, { width: 700 }] });
 });
+
+test('an image that an edit removes from its post is deleted', async () => {
+  const sitePost = post(1, 0, withImages('/removed.png', '/kept.png'));
+  const harness = await setUp({ 1: [sitePost] });
+  harness.site.misbehave(/removed/, sendPng(600, 800));
+  harness.site.misbehave(/kept/, sendPng(700, 800));
+  await harness.check();
+  expect(await harness.db.$count(images)).toBe(2);
+
+  Object.assign(sitePost, withImages('/kept.png'));
+  harness.advance(60 * MINUTE);
+  await harness.workDue();
+  expect(await harness.db.select({ width: images.width }).from(images)).toEqual([{ width: 700 }]);
+});

@@ -1,12 +1,12 @@
 import { announcementIdSchema } from '@kkachi/api';
-import { and, eq, inArray, notExists, or, sql } from 'drizzle-orm';
+import { eq, inArray, or, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Queryable } from '../../db/database';
 import { type AnnouncementRow, announcements } from '../../db/schema/announcements';
 import { postReads, takedowns } from '../../db/schema/collector';
-import { images } from '../../db/schema/images';
 import { changeAnnouncements } from '../../feed/changeAnnouncements';
+import { deleteUnusedImages } from '../../posters/deleteUnusedImages';
 import { postAddress } from '../engines/addresses';
 import { k2webPostAt } from '../engines/k2web/k2webAddresses';
 import { siteOf } from '../fetcher/siteSlots';
@@ -55,16 +55,6 @@ const findEverywhere = async (db: Queryable, address: string): Promise<Announcem
   return rows;
 };
 
-/** Images are served with no token, so ours go too, unless another announcement shows them. */
-const dropImages = async (tx: Queryable, rows: AnnouncementRow[]): Promise<void> => {
-  for (const { imageId } of rows.flatMap(({ posters }) => posters)) {
-    const showing = sql`${announcements.posters} @> ${JSON.stringify([{ imageId }])}`;
-    await tx
-      .delete(images)
-      .where(and(eq(images.id, imageId), notExists(tx.select().from(announcements).where(showing))));
-  }
-};
-
 /** Takes a post down, or puts it back, on every board that lists it. `target` is an id or a source address. */
 export const setHidden = ({ db, now }: Context, target: string, hidden: boolean): Promise<AnnouncementRow[]> =>
   changeAnnouncements(db, async (tx) => {
@@ -80,7 +70,10 @@ export const setHidden = ({ db, now }: Context, target: string, hidden: boolean)
       .where(inArray(postReads.announcementId, ids));
     if (hidden) {
       await tx.insert(takedowns).values({ postKey }).onConflictDoNothing();
-      await dropImages(tx, rows);
+      await deleteUnusedImages(
+        tx,
+        rows.flatMap((row) => row.posters),
+      );
     } else {
       await tx.delete(takedowns).where(eq(takedowns.postKey, postKey));
     }

@@ -1,10 +1,11 @@
 import { eq } from 'drizzle-orm';
-import { isEqual, pick } from 'es-toolkit';
+import { differenceBy, isEqual, pick } from 'es-toolkit';
 
 import type { Queryable } from '../../db/database';
 import { type AnnouncementRow, announcements } from '../../db/schema/announcements';
 import { requestRun } from '../../jobs/queue';
 import { READ_POSTERS } from '../../ocr/readPostersTask';
+import { deleteUnusedImages } from '../../posters/deleteUnusedImages';
 import { deriveColumns } from '../extraction/deriveColumns';
 import type { PostFiles } from './fetchFiles';
 import type { TrackedPost } from './trackedPost';
@@ -39,5 +40,7 @@ export const mergeContent = async (tx: Queryable, { row, entry }: TrackedPost, r
       ...(isEdit && { edited: true, updatedAt: at }),
     })
     .where(eq(announcements.id, row.id));
+  const removedPosters = differenceBy(stored.posters, content.posters, (poster) => poster.imageId);
+  await deleteUnusedImages(tx, removedPosters);
   if (content.posters.some(({ text }) => text === null)) await requestRun(tx, READ_POSTERS);
 };
