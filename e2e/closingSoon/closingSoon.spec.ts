@@ -15,7 +15,7 @@ test.describe('Closing soon', () => {
     });
     await campus.addBoard({ posts: [createDeadlinePost(2, '지역 장학금')] });
     await phone.launch(await addStudent({ follows: [followedBoard] }));
-    await page.getByRole('button', { name: '2 due this week' }).click();
+    await page.getByRole('button', { name: '2 close this week' }).click();
   });
 
   test('lists the open deadlines of followed boards, nearest first', async ({ page }) => {
@@ -62,5 +62,5 @@ test('a repost counts once', async ({ page, phone, campus, addStudent }) => {
   const department = await campus.addBoard({ posts: [createDeadlinePost(4, `[장학] ${title}`)] });
   await phone.launch(await addStudent({ follows: [central, department] }));
 
-  await expect(page.getByRole('button', { name: '1 due this week' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '1 closes this week' })).toBeVisible();
 });

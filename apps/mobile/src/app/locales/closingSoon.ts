@@ -10,8 +10,8 @@ export const closingSoon = {
   },
   en: {
     title: 'Closing soon',
-    strip_one: '{{count}} due this week',
-    strip_other: '{{count}} due this week',
+    strip_one: '{{count}} closes this week',
+    strip_other: '{{count}} close this week',
     scope: { subscribed: 'My boards', all: 'All boards' },
     none: 'No open deadlines',
     noneInMineHint: 'Other boards may have some',
