@@ -272,6 +272,7 @@ CREATE INDEX "announcements_by_time" ON "announcements" USING btree ("posted_at"
 CREATE INDEX "announcements_by_arrival" ON "announcements" USING btree ("board_id","id","posted_at","tie_key","repost_key") WHERE (not "announcements"."hidden" and (not "announcements"."backfilled" or "announcements"."first_seen_at" - "announcements"."posted_at" < interval '1 day'));--> statement-breakpoint
 CREATE INDEX "announcements_by_revision" ON "announcements" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "announcements_by_board_revision" ON "announcements" USING btree ("board_id","revision");--> statement-breakpoint
+CREATE INDEX "announcements_by_board_deadline" ON "announcements" USING btree ("board_id","deadline_at");--> statement-breakpoint
 CREATE INDEX "announcements_by_deadline" ON "announcements" USING btree ("deadline_at");--> statement-breakpoint
 CREATE INDEX "announcements_by_repost" ON "announcements" USING btree ("repost_key","posted_at","board_id","id");--> statement-breakpoint
 CREATE INDEX "announcements_with_unread_posters" ON "announcements" USING btree ("id") WHERE "announcements"."posters" @> '[{"text": null}]';--> statement-breakpoint

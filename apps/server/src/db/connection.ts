@@ -5,6 +5,8 @@ export const CONNECTION_TIMEOUT_MS = 10_000;
 const SESSION_SETTINGS = [
   // JIT compilation takes far longer than running any of these queries.
   'jit = off',
+  // So does starting parallel workers.
+  'max_parallel_workers_per_gather = 0',
   // Drizzle parses timestamps from their text form.
   'datestyle = iso',
   // Adding days to a timestamp follows the session's daylight saving time.

@@ -86,6 +86,7 @@ export const announcements = pgTable(
         .where(isNews(table)),
       index('announcements_by_revision').on(table.revision),
       index('announcements_by_board_revision').on(table.boardId, table.revision),
+      index('announcements_by_board_deadline').on(table.boardId, table.deadlineAt),
       index('announcements_by_deadline').on(table.deadlineAt),
       index('announcements_by_repost').on(table.repostKey, table.postedAt, table.boardId, table.id),
       index('announcements_with_unread_posters')
